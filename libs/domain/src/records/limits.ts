@@ -1,0 +1,8 @@
+export const MAX_NAME_LENGTH = 60;
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_MESSAGE_LENGTH = 10_000;
+export const MAX_DESCRIPTION_LENGTH = 20_000;
+export const MAX_NOTE_BODY_LENGTH = 50_000;
+export const MAX_ATTACHMENT_BYTE_LENGTH = 10 * 1024 * 1024;
+export const MAX_IMAGE_DIMENSION = 1600;
+export const DELETED_RECORD_RETENTION_DAYS = 30;

@@ -1,0 +1,2 @@
+export * from './memberTerm';
+export * from './systemInput';

@@ -1,0 +1,2 @@
+export * from './compareStrings';
+export * from './normalizeSearchText';

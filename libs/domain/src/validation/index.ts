@@ -1,0 +1,2 @@
+export * from './textSchemas';
+export * from './ValidationError';

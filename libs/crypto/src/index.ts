@@ -1,0 +1,4 @@
+export * from './encryption';
+export * from './generateId';
+export * from './SecureStorage';
+export * from './Sodium';

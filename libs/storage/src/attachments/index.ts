@@ -1,0 +1,3 @@
+export * from './attachmentQueries';
+export * from './AttachmentStore';
+export * from './FileSystem';

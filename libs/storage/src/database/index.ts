@@ -1,0 +1,4 @@
+export * from './Database';
+export * from './DatabaseEngine';
+export * from './query';
+export * from './tables';

@@ -1,0 +1,3 @@
+export * from './findPage';
+export * from './LiveQuery';
+export * from './PagedLiveQuery';

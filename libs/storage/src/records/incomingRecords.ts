@@ -1,0 +1,33 @@
+import { findConflictCopy, mergeRecord, type Note, type TypedRecord } from '@covey/domain';
+import isEqual from 'fast-deep-equal';
+import { enqueueTarget, removeOutboxEntry } from '../outbox/outboxEntries';
+import type { RecordChange, RecordStore } from './RecordStore';
+
+/** Merges in memory. A note body that the merge discards is saved as a new note. */
+function mergeWithStored(store: RecordStore, { type, record }: TypedRecord): RecordChange {
+  const previous = store.getRecordOrTombstone(type, record.id);
+  if (previous === null) return { type, previous, current: record };
+
+  const current = mergeRecord(previous, record);
+  const copy = type === 'Note' ? findConflictCopy(previous as Note, record, current as Note) : null;
+  if (copy !== null) mergeLocalRecord(store, { type: 'Note', record: copy });
+  return { type, previous, current };
+}
+
+/** Merges a record that the other devices may lack, such as one from a backup. */
+export function mergeLocalRecord(store: RecordStore, incoming: TypedRecord): void {
+  store.runTransaction(() => {
+    const change = mergeWithStored(store, incoming);
+    if (!isEqual(change.previous, change.current)) store.saveChange(change);
+  });
+}
+
+/** Merges a record from the relay. It stays in the outbox only if this device has more to add. */
+export function mergePulledRecord(store: RecordStore, pulled: TypedRecord): void {
+  store.runTransaction(() => {
+    const { type, previous, current } = mergeWithStored(store, pulled);
+    if (!isEqual(previous, current)) store.saveLocally(type, current);
+    if (isEqual(current, pulled.record)) removeOutboxEntry(store.database, type, current.id);
+    else enqueueTarget(store.database, type, current.id);
+  });
+}

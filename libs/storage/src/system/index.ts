@@ -1,0 +1,2 @@
+export * from './systemCommands';
+export * from './systemQueries';

@@ -1,0 +1,5 @@
+import { setTestEngineFactory } from '../storage/createTestStore';
+import { openRealmEngine, shutDownRealm } from '../storage/temporaryRealms';
+
+setTestEngineFactory(() => openRealmEngine());
+afterAll(shutDownRealm);

@@ -1,0 +1,4 @@
+export interface BackupRouteParams {
+  Backup: undefined;
+  RestoreBackup: undefined;
+}

@@ -1,0 +1,5 @@
+export interface ChatRouteParams {
+  Chat: undefined;
+  /** With `messageId`, the thread opens at that message. */
+  ChatThread: { channelId: string; messageId?: string };
+}

@@ -1,0 +1,5 @@
+export interface FrontRouteParams {
+  Front: undefined;
+  FrontSessionDetail: { sessionId: string };
+  MemberFrontHistory: { memberId: string };
+}

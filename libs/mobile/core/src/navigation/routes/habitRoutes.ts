@@ -1,0 +1,4 @@
+export interface HabitRouteParams {
+  Habits: undefined;
+  HabitDetail: { habitId: string };
+}

@@ -1,0 +1,4 @@
+export interface ImportRouteParams {
+  Import: undefined;
+  Export: undefined;
+}

@@ -1,0 +1,4 @@
+export interface PollRouteParams {
+  Polls: undefined;
+  PollDetail: { pollId: string };
+}

@@ -1,0 +1,4 @@
+export interface SleepRouteParams {
+  Sleep: undefined;
+  SleepForm: { sleepLogId?: string } | undefined;
+}

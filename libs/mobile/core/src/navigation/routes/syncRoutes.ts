@@ -1,0 +1,4 @@
+export interface SyncRouteParams {
+  Sync: undefined;
+  JoinSync: undefined;
+}

@@ -1,0 +1,84 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import type { LocaleSettings } from '../services/serviceInterfaces';
+
+/** A `Date`, epoch milliseconds, an ISO timestamp, or a local date (YYYY-MM-DD). */
+export type TimeValue = Date | number | string;
+
+const DATE_STYLES = {
+  /** 8 January 2027 */
+  long: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** 8 Jan 2027 */
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** 8 Jan */
+  dayMonth: { day: 'numeric', month: 'short' },
+  /** Friday 8 January */
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** January 2027 */
+  monthYear: { month: 'long', year: 'numeric' },
+  shortMonth: { month: 'short' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+const RELATIVE_DAY_NAMES = new Map([
+  [-1, 'Yesterday'],
+  [0, 'Today'],
+  [1, 'Tomorrow'],
+]);
+
+export interface DateFormatter {
+  /** 0 is Sunday. */
+  firstWeekday: number;
+  formatTime: (time: TimeValue) => string;
+  formatDate: (time: TimeValue, style: DateStyle) => string;
+  /** "Today", "Yesterday", a weekday within the past week, or else a date. */
+  formatDay: (time: TimeValue, now: TimeValue) => string;
+  /** "Today, 8:45" */
+  formatDayAndTime: (time: TimeValue, now: TimeValue) => string;
+}
+
+// `new Date` would read a local date as UTC, which is the previous day west of Greenwich.
+export function parseTimeValue(time: TimeValue): Date {
+  return typeof time === 'string' ? parseISO(time) : new Date(time);
+}
+
+export function createDateFormatter(settings: LocaleSettings): DateFormatter {
+  const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
+  const timeFormat = new Intl.DateTimeFormat(settings.languageTag, {
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: settings.uses24HourClock ? 'h23' : 'h12',
+  });
+
+  function formatTime(time: TimeValue): string {
+    return timeFormat.format(parseTimeValue(time));
+  }
+
+  function formatDate(time: TimeValue, style: DateStyle): string {
+    const dateFormat =
+      dateFormats.get(style) ?? new Intl.DateTimeFormat(settings.languageTag, DATE_STYLES[style]);
+    dateFormats.set(style, dateFormat);
+    return dateFormat.format(parseTimeValue(time));
+  }
+
+  function formatDay(time: TimeValue, now: TimeValue): string {
+    const [date, today] = [parseTimeValue(time), parseTimeValue(now)];
+    const dayOffset = differenceInCalendarDays(date, today);
+    const relativeName = RELATIVE_DAY_NAMES.get(dayOffset);
+    if (relativeName !== undefined) return relativeName;
+    if (dayOffset < 0 && dayOffset > -7) return formatDate(date, 'weekday');
+    return formatDate(date, date.getFullYear() === today.getFullYear() ? 'dayMonth' : 'medium');
+  }
+
+  return {
+    firstWeekday: settings.firstWeekday,
+    formatTime,
+    formatDate,
+    formatDay,
+    formatDayAndTime: (time, now) => `${formatDay(time, now)}, ${formatTime(time)}`,
+  };
+}

@@ -1,1 +1,2 @@
-export * from './RelayTransport';
+export * from './relay/createRelayTransport';
+export * from './relay/RelayTransport';

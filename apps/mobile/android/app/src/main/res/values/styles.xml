@@ -1,0 +1,12 @@
+<resources>
+  <style name="Theme.Covey" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="android:statusBarColor">@android:color/transparent</item>
+    <item name="android:windowBackground">@color/background</item>
+    <item name="colorAccent">@color/brand</item>
+  </style>
+
+  <style name="Theme.Covey.Launch">
+    <item name="android:windowBackground">@drawable/launch_screen</item>
+  </style>
+</resources>

@@ -16,7 +16,6 @@ export interface InMemoryRelayOptions extends Partial<
   /** Defaults to a free port. */
   port?: number;
   limits?: Partial<RelayLimits>;
-  pingIntervalMs?: number;
 }
 
 export interface RecordedRequest {
@@ -41,11 +40,10 @@ export interface InMemoryRelay {
 export async function startInMemoryRelay({
   port = 0,
   limits,
-  pingIntervalMs,
   ...overrides
 }: InMemoryRelayOptions = {}): Promise<InMemoryRelay> {
   const store = new InMemoryEnvelopeStore();
-  const sockets = new GroupSockets(store, pingIntervalMs);
+  const sockets = new GroupSockets(store);
   const faultInjector = new FaultInjector();
   const requests: Request[] = [];
 

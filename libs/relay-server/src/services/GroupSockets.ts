@@ -3,7 +3,7 @@ import type { EnvelopeEvent } from '@covey/relay-protocol';
 import { type WebSocket, WebSocketServer } from 'ws';
 import type { EnvelopeStore, StoreEvent } from '../EnvelopeStore';
 
-const DEFAULT_PING_INTERVAL_MS = 30_000;
+const PING_INTERVAL_MS = 30_000;
 /** Clients send no messages. This is the largest payload of a control frame. */
 const MAX_MESSAGE_BYTES = 125;
 const CLOSE_CODES = { normal: 1000, serviceRestart: 1012 };
@@ -16,9 +16,9 @@ export class GroupSockets {
   private readonly pingTimer: NodeJS.Timeout;
   private readonly unsubscribe: () => void;
 
-  constructor(store: EnvelopeStore, pingIntervalMs = DEFAULT_PING_INTERVAL_MS) {
+  constructor(store: EnvelopeStore) {
     this.unsubscribe = store.subscribe((event) => this.handleStoreEvent(event));
-    this.pingTimer = setInterval(() => this.pingSockets(), pingIntervalMs);
+    this.pingTimer = setInterval(() => this.pingSockets(), PING_INTERVAL_MS);
   }
 
   /** Completes the handshake of an authenticated upgrade request. */

@@ -1,0 +1,11 @@
+import type { RelayLogger } from '@covey/relay-server';
+import winston from 'winston';
+
+export function createLogger(): RelayLogger {
+  return winston.createLogger({
+    format: winston.format.printf(
+      ({ level, message }) => `${new Date().toISOString()} ${level}: ${String(message)}`,
+    ),
+    transports: [new winston.transports.Console({ stderrLevels: ['error', 'warn'] })],
+  });
+}

@@ -3,6 +3,7 @@ export * from './navigation/RouteParams';
 export * from './navigation/routes/shellRoutes';
 export * from './navigation/ScreenDefinition';
 export * from './navigation/useAppNavigation';
+export * from './navigation/useFinishSetupFlow';
 export * from './services/DeviceServices';
 export * from './services/DeviceServicesContext';
 export * from './services/serviceInterfaces';

@@ -1,3 +1,4 @@
+import type { MemberTermForms } from '@covey/domain';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { createRequiredContext } from '../createRequiredContext';
@@ -10,7 +11,7 @@ export interface ScreenDefinition<Name extends RouteName> {
   /** `tab` keeps the tab bar, `fullScreen` covers it, and `modal` slides up over it. */
   presentation: 'tab' | 'fullScreen' | 'modal';
   /** What the back button of the next screen says. Defaults to "Back". */
-  backLabel?: string;
+  backLabel?: string | ((memberTerm: MemberTermForms) => string);
 }
 
 /** What a feature exports so that the shell can register its screens. */

@@ -1,0 +1,27 @@
+import { useDeviceSetting } from '@covey/mobile/core';
+import { createContext, use, useMemo, type PropsWithChildren } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { buildPaperTheme } from './paperTheme';
+import { DARK_THEME, LIGHT_THEME, type Theme } from './theme';
+
+const ThemeContext = createContext(LIGHT_THEME);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+export function ThemeProvider({ children }: PropsWithChildren): React.JSX.Element {
+  const [themeMode] = useDeviceSetting('themeMode');
+  const systemScheme = useColorScheme();
+  const scheme = themeMode === 'auto' ? systemScheme : themeMode;
+  const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
+    </ThemeContext>
+  );
+}

@@ -22,6 +22,7 @@ export const BLANK_FIELDS: { [Type in RecordType]: FieldsOf<Type> } = {
     isCustomFront: false,
     summaryReadAt: null,
   },
+  MemberAlias: { memberId: NIL_ID, sourceApp: '' },
   Group: { name: '', color: NEUTRAL_COLOR, parentId: null, memberIds: [] },
   FrontSession: {
     memberId: NIL_ID,

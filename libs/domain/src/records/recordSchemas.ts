@@ -79,6 +79,8 @@ export const RECORD_SCHEMAS = {
     isCustomFront: z.boolean(),
     summaryReadAt: timestampSchema.nullable(),
   }),
+  /** Its id derives from a member's id in another app, so that later imports find the member. */
+  MemberAlias: metadataSchema.extend({ memberId: idSchema, sourceApp: z.string() }),
   Group: metadataSchema.extend({
     name: z.string(),
     color: colorSchema,

@@ -58,6 +58,7 @@ export const TABLES = {
     nameSearchText: 'string',
     searchText: 'string',
   }),
+  MemberAlias: defineRecordTable({ memberId: 'string', sourceApp: 'string' }),
   Group: defineRecordTable({
     name: 'string',
     color: 'string',

@@ -32,6 +32,7 @@ export const COLUMN_DERIVERS: {
       searchText: buildSearchText(name, pronouns, ...roles, description, ...fieldTexts),
     };
   },
+  MemberAlias: () => ({}),
   Group: ({ name }) => ({ searchText: buildSearchText(name) }),
   FrontSession: ({ end, deleted, note }) => ({
     isOpen: end === null && !deleted,

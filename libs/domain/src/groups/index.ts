@@ -1,1 +1,3 @@
-export {};
+export * from './groupInput';
+export * from './groupMoves';
+export * from './groupTree';

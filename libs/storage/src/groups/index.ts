@@ -1,1 +1,2 @@
-export {};
+export * from './groupCommands';
+export * from './groupQueries';

@@ -1,1 +1,4 @@
-export {};
+export * from './memberCommands';
+export * from './memberFilter';
+export * from './memberQueries';
+export * from './pickerQueries';

@@ -1,0 +1,40 @@
+import { useLiveQuery } from '@covey/mobile/core';
+import { ChipList, ColorDot, SearchField, Stack, type ChipListItem } from '@covey/mobile/ui';
+import { getGroupTree, type MemberFilter } from '@covey/storage';
+
+export interface MemberFilterBarProps {
+  searchLabel: string;
+  filter: MemberFilter;
+  onChange: (filter: MemberFilter) => void;
+}
+
+export function MemberFilterBar({
+  searchLabel,
+  filter,
+  onChange,
+}: MemberFilterBarProps): React.JSX.Element {
+  const groupChips = useLiveQuery(getGroupTree).map(({ id, name, color }): ChipListItem => ({
+    id,
+    label: name,
+    leading: <ColorDot color={color} />,
+    isSelected: id === filter.groupId,
+    onPress: () => onChange({ ...filter, groupId: id }),
+  }));
+  const allChip: ChipListItem = {
+    id: 'all',
+    label: 'All',
+    isSelected: !groupChips.some(({ isSelected }) => isSelected),
+    onPress: () => onChange({ ...filter, groupId: null }),
+  };
+
+  return (
+    <Stack gap="xs">
+      <SearchField
+        label={searchLabel}
+        value={filter.searchInput}
+        onChangeText={(searchInput) => onChange({ ...filter, searchInput })}
+      />
+      {groupChips.length > 0 && <ChipList chips={[allChip, ...groupChips]} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,30 @@
+import { useLiveQuery } from '@covey/mobile/core';
+import { findMatchingMemberIds, type MemberFilter } from '@covey/storage';
+import { useState } from 'react';
+
+const EMPTY_FILTER: MemberFilter = { searchInput: '', groupId: null };
+
+export interface MemberFilterState<Entry> {
+  filter: MemberFilter;
+  setFilter: (filter: MemberFilter) => void;
+  clearFilter: () => void;
+  isFiltered: boolean;
+  matchingEntries: readonly Entry[];
+}
+
+/** Holds the state of a `MemberFilterBar` and applies it to `entries`. */
+export function useMemberFilter<Entry extends { id: string }>(
+  entries: readonly Entry[],
+): MemberFilterState<Entry> {
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const matchingIds = useLiveQuery(findMatchingMemberIds, filter);
+
+  return {
+    filter,
+    setFilter,
+    clearFilter: () => setFilter(EMPTY_FILTER),
+    isFiltered: matchingIds !== null,
+    matchingEntries:
+      matchingIds === null ? entries : entries.filter(({ id }) => matchingIds.has(id)),
+  };
+}

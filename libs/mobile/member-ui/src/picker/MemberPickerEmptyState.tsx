@@ -1,0 +1,49 @@
+import { useMemberTerm } from '@covey/mobile/core';
+import { EmptyState, type PressHandler } from '@covey/mobile/ui';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+
+interface MemberPickerEmptyStateProps {
+  isFiltered: boolean;
+  onClearFilter: () => void;
+  /** Undefined where a new member could not be chosen. */
+  onAddMember: PressHandler | undefined;
+}
+
+export function MemberPickerEmptyState({
+  isFiltered,
+  onClearFilter,
+  onAddMember,
+}: MemberPickerEmptyStateProps): React.JSX.Element {
+  const memberTerm = useMemberTerm();
+  const addAction = onAddMember && {
+    label: `Add ${memberTerm.singular}`,
+    icon: Plus,
+    onPress: onAddMember,
+  };
+
+  if (isFiltered) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="No matches"
+        message="Try another spelling or another group."
+        action={{ label: 'Show everyone', variant: 'tonal', onPress: onClearFilter }}
+        secondaryAction={addAction}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={UserRoundPlus}
+      title="No one to choose yet"
+      message={
+        addAction
+          ? 'Add someone right here. A name is all you need.'
+          : 'Everyone who belongs here is archived or deleted.'
+      }
+      action={addAction}
+    />
+  );
+}

@@ -1,1 +1,6 @@
-export {};
+export * from './frontBarLayout';
+export * from './frontDurations';
+export * from './frontInputs';
+export * from './frontSpans';
+export * from './openSessionRules';
+export * from './planSwitch';

@@ -1,1 +1,6 @@
-export {};
+export * from './frontComments';
+export * from './fronterQueries';
+export { reconcileOpenSessions, runUndoableWithReconciliation } from './reconcileOpenSessions';
+export * from './sessionCommands';
+export * from './spanQueries';
+export { clearFront, endMemberFront, switchFront } from './switchCommands';

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { idSchema, MAX_MESSAGE_LENGTH, timestampSchema } from '../records';
+import { createOptionalTextSchema, createRequiredTextSchema, ValidationError } from '../validation';
+
+export const MAX_FRONT_TEXT_LENGTH = MAX_MESSAGE_LENGTH;
+
+export const frontNoteSchema = createOptionalTextSchema(MAX_FRONT_TEXT_LENGTH);
+
+export const switchInputSchema = z.object({
+  /** The first is the main fronter. */
+  memberIds: z.array(idSchema).min(1, 'Choose who’s fronting.'),
+  /** Adds the members without ending the open sessions. */
+  isCofront: z.boolean().default(false),
+  /** Null means now. */
+  start: timestampSchema.nullable().default(null),
+  note: frontNoteSchema.default(null),
+});
+
+export const frontSessionInputSchema = z
+  .object({
+    memberId: z.string().min(1, 'Choose who was fronting.'),
+    start: timestampSchema,
+    end: timestampSchema.nullable(),
+    isCofront: z.boolean(),
+    note: frontNoteSchema,
+  })
+  .refine(({ start, end }) => end === null || end > start, {
+    path: ['end'],
+    message: 'The end must be after the start.',
+  });
+
+export const frontCommentInputSchema = z.object({
+  authorMemberId: idSchema.nullable(),
+  text: createRequiredTextSchema(MAX_FRONT_TEXT_LENGTH, 'Write a comment first.'),
+});
+
+export type SwitchInput = z.input<typeof switchInputSchema>;
+export type SwitchRequest = z.output<typeof switchInputSchema>;
+export type FrontSessionInput = z.input<typeof frontSessionInputSchema>;
+export type FrontCommentInput = z.input<typeof frontCommentInputSchema>;
+
+export function assertFrontTimeIsPast(
+  time: string | null,
+  field: 'start' | 'end',
+  now: Date,
+): void {
+  if (time !== null && time > now.toISOString()) {
+    throw new ValidationError('That time hasn’t happened yet.', field);
+  }
+}

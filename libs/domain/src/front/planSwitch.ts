@@ -1,0 +1,55 @@
+import type { FieldsOf, FrontSession } from '../records';
+import { ValidationError } from '../validation';
+import { assertFrontTimeIsPast, type SwitchRequest } from './frontInputs';
+import { getValidSessionEnd } from './openSessionRules';
+
+export interface SwitchPlan {
+  endedSessions: Pick<FrontSession, 'id' | 'end'>[];
+  newSessions: FieldsOf<'FrontSession'>[];
+}
+
+/** Whether the same members would be fronting after the switch as before it. */
+export function isRedundantSwitch(
+  fronterIds: readonly string[],
+  { memberIds, isCofront }: Pick<SwitchRequest, 'memberIds' | 'isCofront'>,
+): boolean {
+  const addsNobody = memberIds.every((id) => fronterIds.includes(id));
+  const removesNobody = isCofront || fronterIds.every((id) => memberIds.includes(id));
+  return addsNobody && removesNobody;
+}
+
+/** Returns the writes that record a switch. Throws a `ValidationError` for an impossible start. */
+export function planSwitch(
+  openSessions: readonly FrontSession[],
+  request: SwitchRequest,
+  now: Date,
+): SwitchPlan {
+  const fronterIds = openSessions.map(({ memberId }) => memberId);
+  if (isRedundantSwitch(fronterIds, request)) return { endedSessions: [], newSessions: [] };
+
+  const start = request.start ?? now.toISOString();
+  const sessionsToEnd = request.isCofront ? [] : openSessions;
+  assertFrontTimeIsPast(start, 'start', now);
+  if (request.start !== null && sessionsToEnd.some((session) => session.start >= start)) {
+    throw new ValidationError(
+      'Choose a time after the last switch. For anything earlier, add a past session.',
+      'start',
+    );
+  }
+
+  const remainingIds = request.isCofront ? fronterIds : [];
+  const arrivingIds = [...new Set(request.memberIds)].filter((id) => !remainingIds.includes(id));
+  return {
+    endedSessions: sessionsToEnd.map((session) => ({
+      id: session.id,
+      end: getValidSessionEnd(session, start),
+    })),
+    newSessions: arrivingIds.map((memberId, index) => ({
+      memberId,
+      start,
+      end: null,
+      isCofront: index > 0 || remainingIds.length > 0,
+      note: index === 0 ? request.note : null,
+    })),
+  };
+}

@@ -1,0 +1,54 @@
+import {
+  compareStrings,
+  listDistinctMemberIds,
+  sortOpenSessions,
+  type FrontSession,
+} from '@covey/domain';
+import { findPage } from '../queries';
+import type { RecordReader } from '../records';
+
+const RECENT_SESSION_COUNT = 60;
+
+/** Returns the open sessions: the main fronter's, then the co-fronters' as they arrived. */
+export function listOpenSessions(reader: RecordReader): FrontSession[] {
+  return sortOpenSessions(reader.findRecords('FrontSession', { where: { isOpen: true } }));
+}
+
+/** Returns who is fronting now, main fronter first. Custom fronts are included. */
+export function listFronterIds(reader: RecordReader): string[] {
+  return listDistinctMemberIds(listOpenSessions(reader));
+}
+
+/** Whether the member exists and is not archived. */
+export function canMemberFront(reader: RecordReader, memberId: string): boolean {
+  const member = reader.getRow('Member', memberId, ['deleted', 'archived']);
+  return member !== null && !member.deleted && !member.archived;
+}
+
+/**
+ * Returns the current fronters, then those who left most recently and can still front. It reads
+ * only the newest sessions, so it can return fewer than `limit` ids. Custom fronts are included.
+ */
+export function listRecentFronterIds(reader: RecordReader, limit: number): string[] {
+  const request = { cursor: null, limit: RECENT_SESSION_COUNT };
+  const { records } = findPage(reader, 'FrontSession', { timeColumn: 'start' }, request);
+  records.sort((first, second) => compareStrings(second.end ?? '', first.end ?? ''));
+
+  const memberIds = new Set(listFronterIds(reader).slice(0, limit));
+  for (const memberId of listDistinctMemberIds(records)) {
+    if (memberIds.size >= limit) break;
+    if (canMemberFront(reader, memberId)) memberIds.add(memberId);
+  }
+  return [...memberIds];
+}
+
+/** Returns when the member last left the front or, while they front, when their session started. */
+export function getLastFrontedAt(reader: RecordReader, memberId: string): string | null {
+  const [session] = reader.findRows('FrontSession', {
+    where: { memberId },
+    orderBy: { effectiveEnd: 'desc' },
+    select: ['start', 'end'],
+    limit: 1,
+  });
+  return session === undefined ? null : new Date(session.end ?? session.start).toISOString();
+}

@@ -52,3 +52,19 @@ export function getLastFrontedAt(reader: RecordReader, memberId: string): string
   });
   return session === undefined ? null : new Date(session.end ?? session.start).toISOString();
 }
+
+function findLatestSession(reader: RecordReader, timeColumn: 'start' | 'end'): FrontSession | null {
+  return (
+    findPage(reader, 'FrontSession', { timeColumn }, { cursor: null, limit: 1 }).records[0] ?? null
+  );
+}
+
+/** Returns the latest start of any session, or null if none was ever recorded. */
+export function getLastSwitchAt(reader: RecordReader): string | null {
+  return findLatestSession(reader, 'start')?.start ?? null;
+}
+
+/** Returns the session that ended last, or null if none was ever recorded. */
+export function getLastEndedSession(reader: RecordReader): FrontSession | null {
+  return findLatestSession(reader, 'end');
+}

@@ -4,3 +4,4 @@ export { reconcileOpenSessions, runUndoableWithReconciliation } from './reconcil
 export * from './sessionCommands';
 export * from './spanQueries';
 export { clearFront, endMemberFront, switchFront } from './switchCommands';
+export * from './timelineQueries';

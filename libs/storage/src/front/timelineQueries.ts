@@ -1,0 +1,108 @@
+import {
+  findPrecedingTimelineDay,
+  getLocalDate,
+  getLocalDatesRange,
+  type FrontSpan,
+  type TimelineDay,
+} from '@covey/domain';
+import { findPage, type Page, type PageRequest } from '../queries';
+import type { RecordReader } from '../records';
+
+export interface TimelineSession extends FrontSpan {
+  id: string;
+  note: string | null;
+}
+
+export interface TimelineDayItem extends TimelineDay<FrontSpan> {
+  type: 'day';
+  id: string;
+  isLastOfDay: boolean;
+}
+
+export interface TimelineSessionItem {
+  type: 'session';
+  id: string;
+  isFirstOfDay: boolean;
+  isLastOfDay: boolean;
+  date: string;
+  session: TimelineSession;
+  commentCount: number;
+}
+
+export type TimelineItem = TimelineDayItem | TimelineSessionItem;
+
+export interface TimelineFilter {
+  today: string;
+  /** Lists only this member's sessions. */
+  memberId?: string;
+}
+
+function buildDayItems(
+  reader: RecordReader,
+  day: TimelineDay<TimelineSession>,
+  { today, memberId }: TimelineFilter,
+): TimelineItem[] {
+  // The whole system's timeline shows the open sessions above today.
+  const hidesOpenSessions = memberId === undefined && day.date === today;
+  const sessions = day.spans.filter(({ end }) => end !== null || !hidesOpenSessions);
+  const sessionItems = sessions.map((session, index): TimelineItem => ({
+    type: 'session',
+    id: `${day.date}/${session.id}`,
+    isFirstOfDay: index === 0,
+    isLastOfDay: index === sessions.length - 1,
+    date: day.date,
+    session,
+    commentCount: reader.countRecords('FrontComment', { sessionId: session.id }),
+  }));
+  return [
+    { ...day, type: 'day', id: day.date, isLastOfDay: sessions.length === 0 },
+    ...sessionItems,
+  ];
+}
+
+/** Returns the start of the earliest day that a page can reach, or null if it can reach every day. */
+function findWindowStart(
+  reader: RecordReader,
+  request: PageRequest,
+  memberId?: string,
+): number | null {
+  const { nextCursor } = findPage(
+    reader,
+    'FrontSession',
+    { timeColumn: 'start', where: { memberId } },
+    request,
+  );
+  return nextCursor === null ? null : getLocalDatesRange(getLocalDate(nextCursor)).start;
+}
+
+/**
+ * Returns whole local days, newest first: each day's item, then one item per session that covers
+ * part of it. Days on which nobody fronted are left out.
+ */
+export function listTimelineItems(
+  reader: RecordReader,
+  request: PageRequest,
+  filter: TimelineFilter,
+): Page<TimelineItem> {
+  const { memberId, today } = filter;
+  const windowStart = findWindowStart(reader, request, memberId);
+  const sessions = reader.findRows('FrontSession', {
+    where: {
+      memberId,
+      effectiveEnd: { gte: windowStart ?? undefined },
+      start: { lt: request.cursor ?? undefined },
+    },
+    orderBy: { start: 'desc', isCofront: 'asc', id: 'asc' },
+    select: ['id', 'memberId', 'start', 'end', 'isCofront', 'note'],
+  });
+
+  const items: TimelineItem[] = [];
+  let boundary = request.cursor ?? Infinity;
+  while (items.length < request.limit && boundary > (windowStart ?? -Infinity)) {
+    const day = findPrecedingTimelineDay(sessions, boundary, today);
+    if (day === null) return { records: items, nextCursor: null };
+    items.push(...buildDayItems(reader, day, filter));
+    boundary = day.range.start;
+  }
+  return { records: items, nextCursor: boundary };
+}

@@ -2,4 +2,4 @@ export { buildConflictCopy, findConflictCopy } from './bodyVersions';
 export * from './hlc';
 export * from './mergeRecord';
 export * from './recordWrites';
-export { getFieldHlc } from './registers';
+export { createRegisters, getFieldHlc, readRegisters, type Register } from './registers';

@@ -11,6 +11,7 @@ export * from './services/useAuthentication';
 export * from './session/AppSessionContext';
 export * from './session/systemHooks';
 export * from './session/useAttachmentUri';
+export * from './session/useDraftSaver';
 export * from './session/useLiveQuery';
 export * from './session/usePagedQuery';
 export * from './settings/DeviceSettingsStore';

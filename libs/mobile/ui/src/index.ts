@@ -44,6 +44,7 @@ export * from './lists/VirtualList';
 export * from './primitives/Badge';
 export * from './primitives/Card';
 export * from './primitives/ColorDot';
+export * from './primitives/FeatureTile';
 export * from './primitives/Gradient';
 export * from './primitives/Icon';
 export * from './primitives/IconTile';

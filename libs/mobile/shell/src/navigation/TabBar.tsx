@@ -1,0 +1,99 @@
+import { useMemberTerm, type TabName } from '@covey/mobile/core';
+import { createStyles, Icon, radius, size, spacing, Text, Touchable } from '@covey/mobile/ui';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { View } from 'react-native';
+import { TABS } from './tabs';
+
+interface TabButtonProps {
+  name: TabName;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ name, isSelected, onPress }: TabButtonProps): React.JSX.Element {
+  const styles = useStyles();
+  const memberTerm = useMemberTerm();
+  const { initialRouteName, icon } = TABS[name];
+
+  return (
+    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon icon={icon} size={22} tone={isSelected ? 'brand' : 'textSecondary'} />
+      </View>
+      <Text
+        variant="label"
+        weight={isSelected ? 'semibold' : 'medium'}
+        tone={isSelected ? 'text' : 'textSecondary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {name === 'MembersTab' ? memberTerm.capitalizedPlural : initialRouteName}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): React.JSX.Element {
+  const styles = useStyles();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const insetStyle = {
+    paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  const selectTab = (name: string, key: string): void => {
+    // The stack of the selected tab returns to its first screen on this event.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  };
+
+  return (
+    <View
+      role="tablist"
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      style={[styles.bar, insetStyle]}
+    >
+      {state.routes.map(({ name, key }, index) => (
+        <TabButton
+          key={key}
+          name={name as TabName}
+          isSelected={index === state.index}
+          onPress={() => selectTab(name, key)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: size.hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 6,
+    paddingBottom: 2,
+    borderRadius: radius.control,
+  },
+  indicator: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.control,
+  },
+  selectedIndicator: { backgroundColor: colors.brandContainer },
+  label: { fontSize: 11 },
+}));

@@ -2,10 +2,11 @@ import type { Condition, DatabaseEngine, EngineQuery, TableName, UntypedRow } fr
 
 export type InMemoryTables = Map<TableName, Map<string, UntypedRow>>;
 
-interface RollbackEntry {
+export interface RowState {
   table: TableName;
   id: string;
-  previousRow: UntypedRow | undefined;
+  /** Undefined if the row does not exist. */
+  row: UntypedRow | undefined;
 }
 
 const LONE_SURROGATE_PATTERN = /\p{Surrogate}/gu;
@@ -64,10 +65,14 @@ function replaceLoneSurrogates(row: UntypedRow): UntypedRow {
 
 /** Stands in for Realm in the preview and in tests. Pass the same `tables` again to reopen it. */
 export class InMemoryEngine implements DatabaseEngine {
-  private rollbackLog: RollbackEntry[] = [];
+  private rollbackLog: RowState[] = [];
   private isClosed = false;
 
-  constructor(readonly tables: InMemoryTables = new Map()) {}
+  /** @param onCommit Receives the rows that a transaction wrote. If it throws, the commit fails. */
+  constructor(
+    readonly tables: InMemoryTables = new Map(),
+    private readonly onCommit?: (writtenRows: RowState[]) => void,
+  ) {}
 
   getRow(table: TableName, id: string, columns: readonly string[]): UntypedRow | null {
     const row = this.getTable(table).get(id);
@@ -99,12 +104,15 @@ export class InMemoryEngine implements DatabaseEngine {
   }
 
   commitTransaction(): void {
+    this.onCommit?.(
+      this.rollbackLog.map(({ table, id }) => ({ table, id, row: this.getTable(table).get(id) })),
+    );
     this.rollbackLog = [];
   }
 
   rollbackTransaction(): void {
-    for (const { table, id, previousRow } of this.rollbackLog.toReversed()) {
-      this.replaceRow(table, id, previousRow);
+    for (const { table, id, row } of this.rollbackLog.toReversed()) {
+      this.replaceRow(table, id, row);
     }
     this.rollbackLog = [];
   }
@@ -131,7 +139,7 @@ export class InMemoryEngine implements DatabaseEngine {
 
   private replaceRow(table: TableName, id: string, row: UntypedRow | undefined): void {
     const rows = this.getTable(table);
-    this.rollbackLog.push({ table, id, previousRow: rows.get(id) });
+    this.rollbackLog.push({ table, id, row: rows.get(id) });
     if (row === undefined) rows.delete(id);
     else rows.set(id, row);
   }

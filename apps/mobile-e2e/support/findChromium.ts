@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const MISSING_CHROMIUM_MESSAGE =
+  'Chromium was not found: put chromium on PATH or set CHROMIUM_PATH';
+
+export function findChromium(): string | undefined {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const candidates = CHROMIUM_PATH
+    ? [CHROMIUM_PATH]
+    : PATH.split(delimiter).flatMap((directory) =>
+        EXECUTABLE_NAMES.map((name) => join(directory, name)),
+      );
+  return candidates.find((path) => existsSync(path));
+}

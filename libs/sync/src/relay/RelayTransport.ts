@@ -3,7 +3,7 @@ import type { AxiosInstance } from 'axios';
 export interface SocketListener {
   onOpen(): void;
   onMessage(data: unknown): void;
-  /** Also called when the connection fails to open. */
+  /** Also called when the connection fails to open, and possibly more than once. */
   onClose(): void;
 }
 

@@ -5,7 +5,7 @@ function openSocket(url: string, listener: SocketListener): () => void {
   const socket = new WebSocket(url);
   socket.onopen = () => listener.onOpen();
   socket.onmessage = (event) => listener.onMessage(event.data);
-  // An error event is always followed by a close event.
+  socket.onerror = () => listener.onClose();
   socket.onclose = () => listener.onClose();
   return () => socket.close();
 }

@@ -1,0 +1,86 @@
+import {
+  enqueueTarget,
+  findPendingAttachmentName,
+  listAttachmentNames,
+  listRequestedAttachmentNames,
+  readAttachmentChunk,
+  removeOutboxEntry,
+  setRequestedAttachmentNames,
+  type AttachmentStore,
+} from '@covey/storage';
+import { encodeAttachmentRequest } from '../log/syncPayloads';
+import type { SyncSession } from './SyncSession';
+
+/** Keeps a request well under the payload limit. */
+const MAX_NAMES_PER_REQUEST = 4000;
+
+async function listStoredFileNames({ files }: AttachmentStore): Promise<Set<string>> {
+  const entries = await files.listFiles(files.attachmentDirectory);
+  return new Set(entries.map(({ name }) => name));
+}
+
+/** Call inside a transaction, once the log holds the last chunk of the file. */
+export function completeAttachmentTransfer(session: SyncSession, name: string): void {
+  const { store } = session;
+  removeOutboxEntry(store.database, 'Attachment', name);
+  session.uploadOffsets.delete(name);
+
+  // The request is answered. A file that a gap in its chunks left incomplete is requested again.
+  const otherNames = listRequestedAttachmentNames(store).filter((other) => other !== name);
+  setRequestedAttachmentNames(store, otherNames);
+  session.isAttachmentCheckDue = true;
+}
+
+/** Resolves to the write that queues those of the requested files which this device holds. */
+export async function prepareRequestedUploads(
+  { store, attachments }: SyncSession,
+  names: string[],
+): Promise<() => void> {
+  const byteLengths = await Promise.all(names.map((name) => attachments.getByteLength(name)));
+  const storedNames = names.filter((_, index) => byteLengths[index] !== null);
+  return () => {
+    for (const name of storedNames) enqueueTarget(store.database, 'Attachment', name);
+  };
+}
+
+/** Sends one chunk of a queued file. Resolves to false if no file is queued. */
+export async function pushAttachmentChunk(session: SyncSession): Promise<boolean> {
+  const { store, attachments, uploadOffsets } = session;
+  const name = await session.accessStore(() => findPendingAttachmentName(store));
+  if (name === null) return false;
+
+  const chunk = await readAttachmentChunk(attachments, name, uploadOffsets.get(name) ?? 0);
+  if (chunk === null) {
+    uploadOffsets.delete(name);
+    await session.accessStore(() => {
+      store.runTransaction(() => removeOutboxEntry(store.database, 'Attachment', name));
+    });
+    return true;
+  }
+  await session.sendPayload(chunk.payload, () => {
+    if (chunk.nextOffset === null) completeAttachmentTransfer(session, name);
+    else uploadOffsets.set(name, chunk.nextOffset);
+  });
+  return true;
+}
+
+/** Requests each file that a live record lacks, once. Any device that holds it then uploads it. */
+export async function requestMissingAttachments(session: SyncSession): Promise<void> {
+  if (!session.isAttachmentCheckDue) return;
+  const { store, attachments } = session;
+  const storedNames = await listStoredFileNames(attachments);
+  const missingNames = await session.accessStore(() => {
+    const requestedNames = new Set(listRequestedAttachmentNames(store));
+    return listAttachmentNames(store, { includesDeleted: false }).filter(
+      (name) => !storedNames.has(name) && !requestedNames.has(name),
+    );
+  });
+
+  while (missingNames.length > 0) {
+    const names = missingNames.splice(0, MAX_NAMES_PER_REQUEST);
+    await session.sendPayload(encodeAttachmentRequest(names), () => {
+      setRequestedAttachmentNames(store, [...listRequestedAttachmentNames(store), ...names]);
+    });
+  }
+  session.isAttachmentCheckDue = false;
+}

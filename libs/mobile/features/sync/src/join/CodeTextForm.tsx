@@ -1,0 +1,44 @@
+import { useDeviceServices } from '@covey/mobile/core';
+import { Button, Row, ScrollContent, TextField, useAction } from '@covey/mobile/ui';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCodeParser, type CodeInputProps } from './useCodeParser';
+
+export function CodeTextForm({ onCode }: CodeInputProps): React.JSX.Element {
+  const { clipboard } = useDeviceServices();
+  const [text, setText] = useState('');
+  const { submitText, errorMessage } = useCodeParser(onCode);
+  const [pasteText] = useAction(async () => setText(await clipboard.getText()));
+
+  return (
+    <ScrollContent gap="lg">
+      <TextField
+        label="Pairing code"
+        hint="On the other device, open Sync and choose Pair another device."
+        placeholder="covey1:…"
+        value={text}
+        error={errorMessage}
+        multiline
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        onChangeText={setText}
+        style={styles.input}
+      />
+      <Row gap="sm" isWrapping>
+        <Button
+          label="Paste"
+          variant="secondary"
+          icon={ClipboardPaste}
+          isFlexible
+          onPress={pasteText}
+        />
+        <Button label="Join" isFlexible onPress={() => submitText(text)} />
+      </Row>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: 140 } });

@@ -1,0 +1,78 @@
+import { formatList } from '@covey/mobile/core';
+import {
+  accentColors,
+  EmptyState,
+  ModalHeader,
+  Notice,
+  Row,
+  Screen,
+  ScrollContent,
+  Spinner,
+  Stack,
+  Text,
+  useGoBack,
+} from '@covey/mobile/ui';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { PairingQrCode } from './PairingQrCode';
+import { PairingTextCode } from './PairingTextCode';
+import { useInvitation, type Invitation } from './useInvitation';
+
+function PairingProgress({ codeText, pairedDeviceNames }: Invitation): React.JSX.Element {
+  if (pairedDeviceNames.length > 0) {
+    return <Notice kind="success" message={`Paired with ${formatList(pairedDeviceNames)}.`} />;
+  }
+  return (
+    <Row gap="sm" justify="center">
+      {codeText !== null && <Spinner size={16} />}
+      <Text variant="bodySmall" tone="textSecondary">
+        {codeText === null ? 'Creating a code' : 'Waiting for your other device'}
+      </Text>
+    </Row>
+  );
+}
+
+export function PairDeviceScreen(): React.JSX.Element {
+  const goBack = useGoBack();
+  const invitation = useInvitation();
+  const { codeText, errorText, retryInvitation } = invitation;
+  const header = <ModalHeader confirmAction={{ label: 'Done', onPress: goBack }} />;
+
+  if (errorText !== null) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={CloudAlert}
+          color={accentColors.amber}
+          title={errorText.title}
+          message={errorText.message}
+          action={{ label: 'Retry', onPress: retryInvitation }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} footer={codeText !== null && <PairingTextCode codeText={codeText} />}>
+      <ScrollContent gap="lg">
+        <Stack gap="xs">
+          <Text role="heading" variant="headline" align="center">
+            Pair another device
+          </Text>
+          <Text variant="bodySmall" tone="textSecondary" align="center">
+            On the other device, open Sync, choose Join{'\u00a0'}existing and scan this code. On a
+            new one, choose “We already have data”.
+          </Text>
+        </Stack>
+        <PairingQrCode codeText={codeText} />
+        <Stack aria-live="polite">
+          <PairingProgress {...invitation} />
+        </Stack>
+        <Notice
+          kind="warning"
+          icon={ShieldAlert}
+          message="This code holds the key to your data, so never share it. It can pair devices until you close this screen."
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

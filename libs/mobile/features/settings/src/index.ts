@@ -1,0 +1,2 @@
+export * from './deletion/DeleteAllDataScreen';
+export * from './screens';

@@ -1,0 +1,9 @@
+export * from './BackupDependencies';
+export * from './BackupError';
+export * from './backupReminder';
+export * from './createBackup';
+export * from './format/inspectBackupFile';
+export * from './passphraseInput';
+export type { ProgressOptions } from './progress';
+export * from './restore/previewBackup';
+export * from './restore/restoreBackup';

@@ -1,1 +1,5 @@
-export {};
+export * from './calendarWeeks';
+export * from './habitCompletions';
+export * from './habitInput';
+export { countScheduledWeekdays, isHabitDue } from './habitSchedule';
+export * from './habitStatistics';

@@ -1,1 +1,4 @@
+export * from './pollInput';
+export * from './pollResults';
 export * from './pollStatus';
+export * from './voteRules';

@@ -1,1 +1,3 @@
-export {};
+export * from './sleepDuration';
+export * from './sleepInput';
+export * from './sleepSummary';

@@ -1,0 +1,32 @@
+import { isAfter } from 'date-fns/isAfter';
+import type { MemberSummary } from '../members';
+import { deriveId } from '../records';
+import { getLocalDate } from '../time';
+import { ValidationError } from '../validation';
+
+export function getHabitCompletionId(
+  habitId: string,
+  date: string,
+  memberId: string | null,
+): string {
+  return deriveId('HabitCompletion', habitId, date, memberId);
+}
+
+/**
+ * Returns the fronter that a completion is credited to: the first who is assigned to the habit, or
+ * else the first. A custom front is a state, so with only those the result is null.
+ */
+export function selectCreditedMemberId(
+  fronters: readonly Pick<MemberSummary, 'id' | 'isCustomFront' | 'deleted'>[],
+  assignedMemberIds: readonly string[],
+): string | null {
+  const memberIds = fronters
+    .filter(({ isCustomFront, deleted }) => !isCustomFront && !deleted)
+    .map(({ id }) => id);
+  return memberIds.find((id) => assignedMemberIds.includes(id)) ?? memberIds[0] ?? null;
+}
+
+export function assertCompletionTime(completedAt: string, date: string, now: Date): void {
+  if (getLocalDate(completedAt) !== date) throw new ValidationError('Choose a time on that day.');
+  if (isAfter(completedAt, now)) throw new ValidationError('That time hasn’t happened yet.');
+}

@@ -1,1 +1,5 @@
-export {};
+export * from './channelCommands';
+export * from './channelQueries';
+export * from './messageCommands';
+export * from './messageDrafts';
+export * from './messageQueries';

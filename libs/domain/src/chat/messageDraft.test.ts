@@ -1,0 +1,20 @@
+import { EMPTY_MESSAGE_DRAFT, isMessageDraftEmpty, isMessageDraftSendable } from './messageDraft';
+
+it('treats whitespace and a speaker as an empty draft', () => {
+  expect(isMessageDraftEmpty({ ...EMPTY_MESSAGE_DRAFT, text: ' \n', speakerId: 'atlas' })).toBe(
+    true,
+  );
+});
+
+it('keeps a reply without text, but cannot send it', () => {
+  const draft = { ...EMPTY_MESSAGE_DRAFT, replyToId: 'message' };
+
+  expect(isMessageDraftEmpty(draft)).toBe(false);
+  expect(isMessageDraftSendable(draft)).toBe(false);
+});
+
+it('can send an attachment without text', () => {
+  const attachment = { kind: 'gif', url: 'https://gifs.example/a.gif' } as const;
+
+  expect(isMessageDraftSendable({ ...EMPTY_MESSAGE_DRAFT, attachment })).toBe(true);
+});

@@ -1,0 +1,25 @@
+import type { Attachment, Message } from '../records';
+
+const MAX_EXCERPT_LENGTH = 160;
+
+export const ATTACHMENT_LABELS: Record<Attachment['kind'], string> = {
+  image: 'Photo',
+  voice: 'Voice message',
+  gif: 'GIF',
+};
+
+/** Returns the start of `text` on one line. */
+export function getTextExcerpt(text: string): string {
+  const characters = Array.from(text.replace(/\s+/g, ' ').trim());
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
+}
+
+/** Returns one line that stands for a message in a list or a quote. */
+export function getMessagePreview({
+  text,
+  attachment,
+}: Pick<Message, 'text' | 'attachment'>): string {
+  const attachmentLabel = attachment === null ? '' : ATTACHMENT_LABELS[attachment.kind];
+  return [attachmentLabel, getTextExcerpt(text ?? '')].filter((part) => part !== '').join(' · ');
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { listAttachmentNames } from '../attachments';
+import { getMessageDraft } from '../chat';
+import {
+  getLocalValue,
+  INCLUDE_DELETED,
+  setLocalValue,
+  type LocalValueKey,
+  type RecordReader,
+  type RecordStore,
+} from '../records';
+
+const PURGED_NAMES_KEY: LocalValueKey<string[]> = {
+  table: 'LocalValue',
+  id: 'purgedAttachmentNames',
+  schema: z.array(z.string()),
+};
+
+/** Returns the names of the files that live records, restorable records and drafts reference. */
+export function getReferencedAttachmentNames(reader: RecordReader): Set<string> {
+  const names = new Set(listAttachmentNames(reader, { includesDeleted: true }));
+  for (const { id } of reader.findRows('Channel', { where: INCLUDE_DELETED, select: ['id'] })) {
+    const attachment = getMessageDraft(reader, id)?.attachment;
+    if (attachment && attachment.kind !== 'gif') names.add(attachment.path);
+  }
+  return names;
+}
+
+/** Returns the files of purged records that are not deleted yet. */
+export function listPurgedAttachmentNames(reader: RecordReader): string[] {
+  return getLocalValue(reader, PURGED_NAMES_KEY) ?? [];
+}
+
+export function setPurgedAttachmentNames(store: RecordStore, names: string[]): void {
+  setLocalValue(store, PURGED_NAMES_KEY, names.length === 0 ? null : names);
+}
+
+/**
+ * Runs `purge`, and queues the files that lose their last reference in the same transaction, so
+ * that they are deleted even if the app quits first.
+ */
+export function runPurgeTransaction(store: RecordStore, purge: () => void): void {
+  store.runTransaction(() => {
+    const previousNames = getReferencedAttachmentNames(store);
+    purge();
+    const remainingNames = getReferencedAttachmentNames(store);
+    const purgedNames = [...previousNames].filter((name) => !remainingNames.has(name));
+    setPurgedAttachmentNames(store, [...listPurgedAttachmentNames(store), ...purgedNames]);
+  });
+}

@@ -1,1 +1,2 @@
-export {};
+export * from './pollCommands';
+export * from './pollQueries';

@@ -1,1 +1,2 @@
-export {};
+export * from './sleepCommands';
+export * from './sleepQueries';

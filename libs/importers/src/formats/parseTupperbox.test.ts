@@ -1,0 +1,29 @@
+import { TestImporter } from '@covey/test/importers/TestImporter';
+
+it('derives memberships from group_id and ignores a dangling one', async () => {
+  const importer = new TestImporter();
+
+  await importer.importFile({
+    tuppers: [
+      { id: 1, name: 'Ash', group_id: 1 },
+      { id: 2, name: 'Bo', group_id: 99 },
+    ],
+    groups: [{ id: 1, name: 'Crew' }],
+  });
+
+  expect(importer.listMemberNames()).toEqual(['Ash', 'Bo']);
+  expect(importer.listRecords('Group')).toMatchObject([
+    { name: 'Crew', memberIds: [importer.getMember('Ash').id] },
+  ]);
+});
+
+it('takes the UTC date of a birthday', async () => {
+  const importer = new TestImporter();
+  setTimeZone('America/Los_Angeles');
+
+  await importer.importFile({
+    tuppers: [{ id: 1, name: 'Ash', birthday: '1999-05-04T00:00:00.000Z' }],
+  });
+
+  expect(importer.getFieldValues('Ash')).toEqual({ Birthday: '1999-05-04' });
+});

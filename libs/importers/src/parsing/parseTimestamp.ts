@@ -1,0 +1,34 @@
+import { parseISO } from 'date-fns/parseISO';
+import { isJsonObject, type JsonObject } from './jsonValues';
+
+const MAX_TIME = Date.UTC(9999, 0, 1);
+const DECIMAL_PATTERN = /^\d+(\.\d+)?$/;
+const ISO_PATTERN =
+  /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(\.\d+)?)? ?(Z|[+-]\d\d(?::?\d\d)?)?$/;
+
+function parseTimeText(text: string): number {
+  if (DECIMAL_PATTERN.test(text)) return Number(text);
+  const [, date, time = '00:00', fraction = '0', zone = 'Z'] = ISO_PATTERN.exec(text) ?? [];
+  if (date === undefined) return NaN;
+  return parseISO(`${date}T${time}${zone}`).getTime() + Number(`${fraction}e3`);
+}
+
+function parseFirebaseTime(value: JsonObject): number {
+  const nanoseconds = Number(value._nanoseconds ?? value.nanoseconds ?? 0);
+  return Number(value._seconds ?? value.seconds) * 1000 + nanoseconds / 1_000_000;
+}
+
+function convertToMilliseconds(value: unknown): number {
+  if (typeof value === 'number') return value;
+  if (typeof value === 'string') return parseTimeText(value.trim());
+  return isJsonObject(value) ? parseFirebaseTime(value) : NaN;
+}
+
+/**
+ * Returns epoch milliseconds, or null if `value` is not a time after the epoch. A time without a
+ * zone is UTC. Microseconds stay as a fraction, so that close events keep their order.
+ */
+export function parseTimestamp(value: unknown): number | null {
+  const time = convertToMilliseconds(value);
+  return time > 0 && time < MAX_TIME ? time : null;
+}

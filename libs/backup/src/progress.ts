@@ -16,3 +16,16 @@ export async function reportProgress(
   await yieldToEventLoop();
   if (signal?.aborted) throw new BackupError('cancelled', 'signal was aborted');
 }
+
+/** Returns the options of a phase that covers `startFraction` to `endFraction` of the work. */
+export function scaleProgress(
+  { onProgress, signal }: ProgressOptions,
+  startFraction: number,
+  endFraction: number,
+): ProgressOptions {
+  return {
+    signal,
+    onProgress: (fraction) =>
+      onProgress?.(startFraction + fraction * (endFraction - startFraction)),
+  };
+}

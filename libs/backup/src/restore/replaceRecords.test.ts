@@ -117,6 +117,20 @@ it('keeps the content of a live record whose tombstone in the backup has expired
   });
 });
 
+it('deletes nothing when it is cancelled during the deletions', async () => {
+  const bytes = await createBackupBytes(deviceA);
+  deviceA.createRecord('Note');
+  const controller = new AbortController();
+
+  const restoration = restoreBackupBytes(deviceA, bytes, 'replace', {
+    signal: controller.signal,
+    onProgress: () => deviceA.store.countRecords('Note') === 0 && controller.abort(),
+  });
+
+  await expect(restoration).rejects.toMatchObject({ code: 'cancelled' });
+  expect(deviceA.store.countRecords('Note')).toBe(1);
+});
+
 it('keeps the paired devices', async () => {
   await restoreBackupBytes(deviceA, await createBackupBytes(deviceA), 'replace');
 

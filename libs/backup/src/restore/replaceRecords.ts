@@ -9,6 +9,7 @@ import {
 } from '@covey/domain';
 import type { BatchRunner, RecordStore } from '@covey/storage';
 import isEqual from 'fast-deep-equal';
+import { reportProgress, type ProgressOptions } from '../progress';
 import type { LocalOnlyRecords } from './LocalOnlyRecords';
 
 const DELETIONS_PER_BATCH = 500;
@@ -36,24 +37,21 @@ export async function deleteLocalOnlyRecords(
   store: RecordStore,
   { idsByType }: LocalOnlyRecords,
   runBatch: BatchRunner,
+  options: ProgressOptions,
 ): Promise<void> {
   const context = store.getWriteContext();
   // Restoring a parent also restores the dependents that share its `purgeAt`.
   const purgeAt = getDefaultPurgeTime(context.now);
+  const targets = [...idsByType].flatMap(([type, ids]) => [...ids].map((id) => ({ type, id })));
 
-  for (const [type, idSet] of idsByType) {
-    const ids = [...idSet];
-    for (let index = 0; index < ids.length; index += DELETIONS_PER_BATCH) {
-      await runBatch(() => {
-        for (const id of ids.slice(index, index + DELETIONS_PER_BATCH)) {
-          const previous = store.requireRecordOrTombstone(type, id);
-          store.saveChange({
-            type,
-            previous,
-            current: applyDeletionState(previous, purgeAt, context),
-          });
-        }
-      });
-    }
+  for (let index = 0; index < targets.length; index += DELETIONS_PER_BATCH) {
+    await reportProgress(options, index / targets.length);
+    await runBatch(() => {
+      for (const { type, id } of targets.slice(index, index + DELETIONS_PER_BATCH)) {
+        const previous = store.requireRecordOrTombstone(type, id);
+        const current = applyDeletionState(previous, purgeAt, context);
+        store.saveChange({ type, previous, current });
+      }
+    });
   }
 }

@@ -71,7 +71,7 @@ describe.each(['merge', 'replace'] as const)('%s', (mode) => {
     expect(getRecordsByKey(target)).toEqual(recordsBefore);
   });
 
-  it('changes no record when it is cancelled at the last chunk', async () => {
+  it('changes no record when it is cancelled at the end', async () => {
     source.createRecord('Note');
     const recordsBefore = getRecordsByKey(target);
     const controller = new AbortController();

@@ -1,4 +1,5 @@
 export interface BackupRouteParams {
   Backup: undefined;
+  CreateBackup: undefined;
   RestoreBackup: undefined;
 }

@@ -1,0 +1,3 @@
+export { BackupReminderCard } from './overview/BackupReminderCard';
+export { BackupRow } from './overview/BackupRow';
+export { backupScreens } from './screens';

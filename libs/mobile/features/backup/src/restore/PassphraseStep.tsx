@@ -1,0 +1,76 @@
+import { passphraseInputSchema, previewBackup, type BackupPreview } from '@covey/backup';
+import {
+  Button,
+  Notice,
+  Screen,
+  ScrollContent,
+  Section,
+  useFormSubmit,
+  useSchemaForm,
+} from '@covey/mobile/ui';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { BackupFileCard } from '../BackupFileCard';
+import { PassphraseField } from '../PassphraseField';
+import { TaskProgressStep } from '../TaskProgressStep';
+import { useBackupTask } from '../useBackupTask';
+import { toValidationError } from './restoreErrors';
+import type { BackupSelection } from './useBackupPicker';
+
+export interface PassphraseStepProps {
+  selection: BackupSelection;
+  onChangeFile: () => void;
+  onOpened: (preview: BackupPreview) => void;
+}
+
+export function PassphraseStep({
+  selection: { fileName, file },
+  onChangeFile,
+  onOpened,
+}: PassphraseStepProps): React.JSX.Element {
+  const { progress, runTask, cancelTask } = useBackupTask();
+  const form = useSchemaForm(passphraseInputSchema, { passphrase: '' });
+
+  const { submitForm, errorMessage } = useFormSubmit(form, async (input) => {
+    try {
+      await runTask(async (dependencies, options) => {
+        onOpened(await previewBackup(dependencies, file, input, options));
+      });
+    } catch (error) {
+      throw toValidationError(error);
+    }
+  });
+
+  if (progress !== null) {
+    return (
+      <TaskProgressStep
+        icon={LockOpen}
+        title="Checking your backup"
+        fraction={progress}
+        onCancel={cancelTask}
+      />
+    );
+  }
+  return (
+    <Screen
+      title="Restore"
+      toolbar={errorMessage !== null && <Notice kind="error" message={errorMessage} />}
+      footer={<Button label="Open backup" icon={LockOpen} onPress={submitForm} />}
+    >
+      <ScrollContent gap="xl">
+        <Section title="Backup file" action={{ label: 'Change file', onPress: onChangeFile }}>
+          <BackupFileCard fileName={fileName} byteLength={file.byteLength} />
+        </Section>
+        <PassphraseField
+          control={form.control}
+          name="passphrase"
+          label="Passphrase"
+          hint="The one that was chosen when this backup was made."
+          autoFocus
+          autoComplete="current-password"
+          enterKeyHint="done"
+          onSubmitEditing={submitForm}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,1 +1,2 @@
-export {};
+export * from './searchExcerpts';
+export * from './searchMatches';

@@ -1,0 +1,38 @@
+import { countMatchingTerms, splitSearchMatches } from './searchMatches';
+
+const MAX_LEADING_LENGTH = 32;
+const MAX_EXCERPT_LENGTH = 160;
+
+/** Returns the first of the lines of `text` that contain the most terms. Blank lines are skipped. */
+export function findBestMatchingLine(text: string, terms: readonly string[]): string {
+  let best = { line: '', termCount: -1 };
+  for (const line of text.split('\n')) {
+    const termCount = countMatchingTerms(line, terms);
+    if (termCount > best.termCount && line.trim() !== '') best = { line, termCount };
+    if (best.termCount === terms.length) break;
+  }
+  return best.line.trim();
+}
+
+/** Returns the part of `line` around its first match, so that the match fits a short row. */
+export function buildSearchExcerpt(line: string, terms: readonly string[]): string {
+  const [firstSegment, secondSegment] = splitSearchMatches(line, terms);
+  const leadingText = secondSegment?.isMatch ? (firstSegment?.text ?? '') : '';
+  const remainingCharacters = Array.from(line.slice(leadingText.length));
+  const suffix = remainingCharacters.length > MAX_EXCERPT_LENGTH ? '…' : '';
+  return (
+    shortenLeadingText(leadingText) +
+    remainingCharacters.slice(0, MAX_EXCERPT_LENGTH).join('') +
+    suffix
+  );
+}
+
+function shortenLeadingText(text: string): string {
+  const characters = Array.from(text);
+  if (characters.length <= MAX_LEADING_LENGTH) return text;
+  // The cut usually falls inside a word, so the text resumes at the next one.
+  return `…${characters
+    .slice(-MAX_LEADING_LENGTH)
+    .join('')
+    .replace(/^\S*\s/, '')}`;
+}

@@ -1,5 +1,6 @@
 import { ValidationError } from '../validation';
 
+const FULL_WIDTH_PATTERN = /[＋-９]/g;
 const NUMBER_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const AMBIGUOUS_COMMA_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 
@@ -8,7 +9,10 @@ export const MAX_NUMBER_DIGIT_COUNT = 15;
 
 /** Parses a number typed with a decimal point or a decimal comma. Empty text becomes null. */
 export function parseNumberInput(input: string): number | null {
-  const text = input.normalize('NFKC').trim().replace(/^[−–]/, '-');
+  const text = input
+    .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
+    .trim()
+    .replace(/^[−–]/, '-');
   if (text === '') return null;
   if (!NUMBER_PATTERN.test(text)) throw new ValidationError('Enter a number, such as 34 or -1.5.');
 

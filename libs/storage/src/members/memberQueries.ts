@@ -39,16 +39,21 @@ export function getMemberSummaries(
   return memberIds.map((memberId) => getMemberSummary(reader, memberId));
 }
 
-/** Returns the values that the editor opens with, or null if the member is deleted. */
-export function getMemberInput(reader: RecordReader, memberId: string): MemberInput | null {
-  const member = getMember(reader, memberId);
+/** Returns the values that the editor opens with. */
+export function getMemberInput(reader: RecordReader, memberId: string): MemberInput {
+  const member = reader.getRecordOrTombstone('Member', memberId);
+  if (member === null) throw new Error(`No Member record has id ${memberId}`);
   const groupIds = listMemberGroups(reader, memberId).map(({ id }) => id);
-  return member && buildMemberInput(member, groupIds);
+  return buildMemberInput(member, groupIds);
 }
 
 /** Archived members and custom fronts are not counted. */
 export function countMembers(reader: RecordReader): number {
   return reader.countRecords('Member', { archived: false, isCustomFront: false });
+}
+
+export function countArchivedMembers(reader: RecordReader): number {
+  return reader.countRecords('Member', { archived: true });
 }
 
 /** Returns `id`, `name` and `columns` of the members in `scope`, in name order. */

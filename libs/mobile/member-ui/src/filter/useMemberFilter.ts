@@ -9,6 +9,8 @@ export interface MemberFilterState<Entry> {
   setFilter: (filter: MemberFilter) => void;
   clearFilter: () => void;
   isFiltered: boolean;
+  /** As the `key` of the list, it makes the results of a new filter start at the top. */
+  listKey: string;
   matchingEntries: readonly Entry[];
 }
 
@@ -24,6 +26,7 @@ export function useMemberFilter<Entry extends { id: string }>(
     setFilter,
     clearFilter: () => setFilter(EMPTY_FILTER),
     isFiltered: matchingIds !== null,
+    listKey: JSON.stringify(filter),
     matchingEntries:
       matchingIds === null ? entries : entries.filter(({ id }) => matchingIds.has(id)),
   };

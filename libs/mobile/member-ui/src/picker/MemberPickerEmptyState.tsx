@@ -1,8 +1,8 @@
 import { useMemberTerm } from '@covey/mobile/core';
 import { EmptyState, type PressHandler } from '@covey/mobile/ui';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { NoMatchingMembersState } from '../filter/NoMatchingMembersState';
 
 interface MemberPickerEmptyStateProps {
   isFiltered: boolean;
@@ -24,15 +24,7 @@ export function MemberPickerEmptyState({
   };
 
   if (isFiltered) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title="No matches"
-        message="Try another spelling or another group."
-        action={{ label: 'Show everyone', variant: 'tonal', onPress: onClearFilter }}
-        secondaryAction={addAction}
-      />
-    );
+    return <NoMatchingMembersState onClearFilter={onClearFilter} secondaryAction={addAction} />;
   }
   return (
     <EmptyState

@@ -29,7 +29,8 @@ export function MemberPickerList({
   const quickAddMember = useQuickAddMember();
   const [initialSelectedIds] = useState(selectedIds);
   const entries = useLiveQuery(listMemberPickerEntries, scope, initialSelectedIds);
-  const { filter, setFilter, clearFilter, isFiltered, matchingEntries } = useMemberFilter(entries);
+  const { filter, setFilter, clearFilter, isFiltered, listKey, matchingEntries } =
+    useMemberFilter(entries);
   const canAddMember = scope.allowedMemberIds === undefined;
 
   const toggleMember = (memberId: string): void => {
@@ -63,6 +64,7 @@ export function MemberPickerList({
         />
       ) : (
         <SectionList
+          key={listKey}
           hasGutter={false}
           items={matchingEntries}
           getSectionKey={({ section }) => section}

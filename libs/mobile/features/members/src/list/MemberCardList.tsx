@@ -1,0 +1,33 @@
+import { useLiveQuery } from '@covey/mobile/core';
+import { MemberCard } from '@covey/mobile/member-ui';
+import { spacing, Text, VirtualList } from '@covey/mobile/ui';
+import { listFronterIds } from '@covey/storage';
+import { StyleSheet } from 'react-native';
+
+interface MemberCardListProps {
+  introduction: string;
+  memberIds: string[];
+}
+
+export function MemberCardList({
+  introduction,
+  memberIds,
+}: MemberCardListProps): React.JSX.Element {
+  const fronterIds = useLiveQuery(listFronterIds);
+
+  return (
+    <VirtualList
+      data={memberIds.map((id) => ({ id }))}
+      renderItem={({ item: { id } }) => (
+        <MemberCard memberId={id} isFronting={fronterIds.includes(id)} />
+      )}
+      ListHeaderComponent={
+        <Text variant="bodySmall" tone="textSecondary" style={styles.introduction}>
+          {introduction}
+        </Text>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ introduction: { paddingBottom: spacing.lg } });

@@ -1,0 +1,78 @@
+import { NOT_SURE_MEMBER_ID } from '@covey/domain';
+import { insertTestRecord } from '@covey/test/storage/buildTestRecord';
+import { createTestStore } from '@covey/test/storage/createTestStore';
+import type { RecordStore } from '../records';
+import { getMemberSummary, type MemberScope } from './memberQueries';
+import { listMemberPickerEntries, listSuggestedMemberIds } from './pickerQueries';
+
+let store: RecordStore;
+let atlasId: string;
+let beeId: string;
+let cassId: string;
+let dormouseId: string;
+
+beforeEach(() => {
+  store = createTestStore();
+  atlasId = insertTestRecord(store, 'Member', { name: 'Atlas' }).id;
+  beeId = insertTestRecord(store, 'Member', { name: 'Bee' }).id;
+  cassId = insertTestRecord(store, 'Member', { name: 'Cass' }).id;
+  dormouseId = insertTestRecord(store, 'Member', { name: 'Dormouse', archived: true }).id;
+  const switchTime = '2027-01-08T10:00:00.000Z';
+  insertTestRecord(store, 'FrontSession', { memberId: beeId, end: switchTime });
+  insertTestRecord(store, 'FrontSession', { memberId: cassId, start: switchTime });
+});
+
+function describeEntries(scope: MemberScope, selectedIds: string[] = []) {
+  return listMemberPickerEntries(store, scope, selectedIds).map(
+    ({ id, section }) => `${section}: ${getMemberSummary(store, id).name}`,
+  );
+}
+
+describe('listMemberPickerEntries', () => {
+  it('lists fronters, recent fronters, then the others', () => {
+    expect(describeEntries({})).toEqual(['fronting: Cass', 'recent: Bee', 'others: Atlas']);
+  });
+
+  it('adds custom fronts on request', () => {
+    expect(describeEntries({ includesCustomFronts: true })).toContain('customFronts: Not sure');
+  });
+
+  it('leaves out a custom front by default, even while it fronts', () => {
+    insertTestRecord(store, 'FrontSession', { memberId: NOT_SURE_MEMBER_ID, isCofront: true });
+
+    expect(describeEntries({})).not.toContain('fronting: Not sure');
+  });
+
+  it('adds archived members on request', () => {
+    expect(describeEntries({ includesArchived: true })).toContain('archived: Dormouse');
+  });
+
+  it('lists an archived member who is selected', () => {
+    expect(describeEntries({}, [dormouseId])).toContain('archived: Dormouse');
+  });
+
+  it('lists only allowed members', () => {
+    expect(describeEntries({ allowedMemberIds: [atlasId] })).toEqual(['others: Atlas']);
+  });
+
+  it('lists no one when no one is allowed', () => {
+    expect(describeEntries({ allowedMemberIds: [] })).toEqual([]);
+  });
+
+  it('leaves out excluded members', () => {
+    expect(describeEntries({ excludedMemberIds: [cassId, atlasId] })).toEqual(['recent: Bee']);
+  });
+});
+
+describe('listSuggestedMemberIds', () => {
+  it('stops at the limit', () => {
+    expect(listSuggestedMemberIds(store, {}, 2)).toEqual([cassId, beeId]);
+  });
+
+  it('fills up with allowed members who have not fronted', () => {
+    expect(listSuggestedMemberIds(store, { allowedMemberIds: [atlasId, beeId] }, 5)).toEqual([
+      beeId,
+      atlasId,
+    ]);
+  });
+});

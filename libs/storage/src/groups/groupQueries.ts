@@ -67,12 +67,12 @@ export function listGroupOverviews(reader: RecordReader): GroupOverview[] {
 }
 
 /**
- * Returns the values that the editor opens with, or null if the group is deleted. They omit a
- * deleted parent and deleted members, so a save leaves those references for a later restore.
+ * Returns the values that the editor opens with. They omit a deleted parent and deleted members, so
+ * a save leaves those references in place for a later restore.
  */
-export function getGroupInput(reader: RecordReader, groupId: string): GroupInput | null {
-  const group = reader.getRecord('Group', groupId);
-  if (group === null) return null;
+export function getGroupInput(reader: RecordReader, groupId: string): GroupInput {
+  const group = reader.getRecordOrTombstone('Group', groupId);
+  if (group === null) throw new Error(`No Group record has id ${groupId}`);
   return {
     name: group.name,
     color: group.color,

@@ -1,3 +1,5 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { subHours } from 'date-fns/subHours';
 import { z } from 'zod';
 import { idSchema, MAX_MESSAGE_LENGTH, timestampSchema } from '../records';
 import { createOptionalTextSchema, createRequiredTextSchema, ValidationError } from '../validation';
@@ -47,4 +49,16 @@ export function assertFrontTimeIsPast(
   if (time !== null && time > now.toISOString()) {
     throw new ValidationError('That time hasn’t happened yet.', field);
   }
+}
+
+/** Returns the values that the form for a past session opens with: the last hour. */
+export function buildPastSessionInput(now: Date, memberId = ''): FrontSessionInput {
+  const end = startOfMinute(now);
+  return {
+    memberId,
+    start: subHours(end, 1).toISOString(),
+    end: end.toISOString(),
+    isCofront: false,
+    note: null,
+  };
 }

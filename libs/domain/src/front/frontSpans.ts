@@ -25,13 +25,16 @@ export function getLocalDatesRange(firstDate: string, lastDate: string = firstDa
   };
 }
 
-/** Returns the parts of `spans` that lie in `range`, earliest first. An open span ends at `now`. */
+/**
+ * Returns the parts of `spans` that lie in `range`, earliest first. An open span ends at `now`, but
+ * lasts at least a millisecond, so a switch shows from the moment that it is recorded.
+ */
 export function clipSpans(spans: readonly FrontSpan[], range: TimeRange, now: Date): ClippedSpan[] {
   return spans
     .map(({ memberId, start, end, isCofront }) => ({
       memberId,
       start: Math.max(start, range.start),
-      end: Math.min(end ?? now.getTime(), range.end),
+      end: Math.min(end ?? Math.max(now.getTime(), start + 1), range.end),
       isCofront,
     }))
     .filter(({ start, end }) => end > start)

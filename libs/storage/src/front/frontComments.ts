@@ -15,6 +15,10 @@ export function listFrontComments(reader: RecordReader, sessionId: string): Fron
   });
 }
 
+export function countFrontComments(reader: RecordReader, sessionId: string): number {
+  return reader.countRecords('FrontComment', { sessionId });
+}
+
 export function addFrontComment(
   store: RecordStore,
   sessionId: string,

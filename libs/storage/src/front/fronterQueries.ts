@@ -5,9 +5,13 @@ import {
   type FrontSession,
 } from '@covey/domain';
 import { findPage } from '../queries';
-import type { RecordReader } from '../records';
+import { INCLUDE_DELETED, type RecordReader } from '../records';
 
 const RECENT_SESSION_COUNT = 60;
+
+export function getFrontSession(reader: RecordReader, sessionId: string): FrontSession | null {
+  return reader.getRecord('FrontSession', sessionId);
+}
 
 /** Returns the open sessions: the main fronter's, then the co-fronters' as they arrived. */
 export function listOpenSessions(reader: RecordReader): FrontSession[] {
@@ -67,4 +71,14 @@ export function getLastSwitchAt(reader: RecordReader): string | null {
 /** Returns the session that ended last, or null if none was ever recorded. */
 export function getLastEndedSession(reader: RecordReader): FrontSession | null {
   return findLatestSession(reader, 'end');
+}
+
+/** Returns `memberIds` without the custom fronts, which member counts leave out. */
+export function excludeCustomFronts(reader: RecordReader, memberIds: readonly string[]): string[] {
+  const customFronts = reader.findRows('Member', {
+    where: { isCustomFront: true, ...INCLUDE_DELETED },
+    select: ['id'],
+  });
+  const customFrontIds = new Set(customFronts.map(({ id }) => id));
+  return memberIds.filter((memberId) => !customFrontIds.has(memberId));
 }

@@ -1,5 +1,6 @@
 export * from './frontComments';
 export * from './fronterQueries';
+export * from './quickSwitchQueries';
 export { reconcileOpenSessions, runUndoableWithReconciliation } from './reconcileOpenSessions';
 export * from './sessionCommands';
 export * from './spanQueries';

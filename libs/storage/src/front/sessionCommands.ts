@@ -2,6 +2,7 @@ import {
   assertFrontTimeIsPast,
   DELETED_RECORD_RETENTION_DAYS,
   findSupersedingStart,
+  frontNoteSchema,
   frontSessionInputSchema,
   getValidSessionEnd,
   parseInput,
@@ -63,6 +64,20 @@ export function updateFrontSession(
     parseInput(frontSessionInputSchema, session);
     enforceOpenSessionRules(store, session);
   });
+}
+
+export function setFrontSessionNote(
+  store: RecordStore,
+  sessionId: string,
+  note: string | null,
+  baselineNote: string | null,
+): void {
+  store.updateRecord(
+    'FrontSession',
+    sessionId,
+    { note: parseInput(frontNoteSchema, note) },
+    { note: baselineNote },
+  );
 }
 
 /** Returns the end for an open session that was deleted at `deletedAt`, or null if it can stay open. */

@@ -7,6 +7,7 @@ import {
 } from '@covey/domain';
 import { findPage, type Page, type PageRequest } from '../queries';
 import type { RecordReader } from '../records';
+import { countFrontComments } from './frontComments';
 
 export interface TimelineSession extends FrontSpan {
   id: string;
@@ -22,7 +23,6 @@ export interface TimelineDayItem extends TimelineDay<FrontSpan> {
 export interface TimelineSessionItem {
   type: 'session';
   id: string;
-  isFirstOfDay: boolean;
   isLastOfDay: boolean;
   date: string;
   session: TimelineSession;
@@ -35,6 +35,8 @@ export interface TimelineFilter {
   today: string;
   /** Lists only this member's sessions. */
   memberId?: string;
+  /** Leaves out the days after this local date. */
+  lastDate?: string;
 }
 
 function buildDayItems(
@@ -48,11 +50,10 @@ function buildDayItems(
   const sessionItems = sessions.map((session, index): TimelineItem => ({
     type: 'session',
     id: `${day.date}/${session.id}`,
-    isFirstOfDay: index === 0,
     isLastOfDay: index === sessions.length - 1,
     date: day.date,
     session,
-    commentCount: reader.countRecords('FrontComment', { sessionId: session.id }),
+    commentCount: countFrontComments(reader, session.id),
   }));
   return [
     { ...day, type: 'day', id: day.date, isLastOfDay: sessions.length === 0 },
@@ -84,20 +85,22 @@ export function listTimelineItems(
   request: PageRequest,
   filter: TimelineFilter,
 ): Page<TimelineItem> {
-  const { memberId, today } = filter;
-  const windowStart = findWindowStart(reader, request, memberId);
+  const { memberId, today, lastDate } = filter;
+  const firstCursor = lastDate === undefined ? null : getLocalDatesRange(lastDate).end;
+  const cursor = request.cursor ?? firstCursor;
+  const windowStart = findWindowStart(reader, { ...request, cursor }, memberId);
   const sessions = reader.findRows('FrontSession', {
     where: {
       memberId,
       effectiveEnd: { gte: windowStart ?? undefined },
-      start: { lt: request.cursor ?? undefined },
+      start: { lt: cursor ?? undefined },
     },
     orderBy: { start: 'desc', isCofront: 'asc', id: 'asc' },
     select: ['id', 'memberId', 'start', 'end', 'isCofront', 'note'],
   });
 
   const items: TimelineItem[] = [];
-  let boundary = request.cursor ?? Infinity;
+  let boundary = cursor ?? Infinity;
   while (items.length < request.limit && boundary > (windowStart ?? -Infinity)) {
     const day = findPrecedingTimelineDay(sessions, boundary, today);
     if (day === null) return { records: items, nextCursor: null };

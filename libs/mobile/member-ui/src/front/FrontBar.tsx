@@ -8,7 +8,7 @@ import {
 import { formatDuration, formatList, useNow } from '@covey/mobile/core';
 import { createStyles, getColorTones, radius, useTheme } from '@covey/mobile/ui';
 import { View, type ViewStyle } from 'react-native';
-import { useMembersById } from './useMembersById';
+import { useMembers } from '../useMember';
 
 const MAX_DESCRIBED_MEMBER_COUNT = 8;
 const MIN_SEGMENT_WIDTH = 5;
@@ -38,7 +38,7 @@ export function FrontBar({ spans, range, height }: FrontBarProps): React.JSX.Ele
   const theme = useTheme();
   const now = useNow();
   const durations = listFrontDurations(spans, range, now);
-  const members = useMembersById(durations.map(({ memberId }) => memberId));
+  const members = useMembers(durations.map(({ memberId }) => memberId));
   const membersById = new Map(members.map((member) => [member.id, member]));
   const descriptions = durations.map(
     ({ memberId, durationMs }) =>

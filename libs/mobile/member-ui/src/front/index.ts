@@ -1,5 +1,6 @@
 export * from './formatHours';
 export * from './FrontBar';
+export * from './MemberChipGroup';
 export * from './MemberFrontStatistics';
-export * from './useMembersById';
+export * from './MemberHeading';
 export * from './useSwitchFront';

@@ -1,0 +1,1 @@
+export const SWITCH_NOUN = { singular: 'switch', plural: 'switches' };

@@ -1,1 +1,2 @@
-export {};
+export * from './activitySummary';
+export * from './awayPeriod';

@@ -1,1 +1,3 @@
-export {};
+export * from './activitySummaries';
+export { getMissedMessageBounds } from './channelActivity';
+export { getLastMissedCompletion } from './habitActivity';

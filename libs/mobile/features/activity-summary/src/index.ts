@@ -1,0 +1,2 @@
+export { activitySummaryScreens } from './screens';
+export { WelcomeBackCard } from './WelcomeBackCard';

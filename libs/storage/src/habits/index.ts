@@ -1,1 +1,4 @@
-export {};
+export * from './completionCommands';
+export * from './habitCommands';
+export * from './habitQueries';
+export * from './streakQueries';

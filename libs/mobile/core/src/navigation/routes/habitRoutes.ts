@@ -1,4 +1,5 @@
 export interface HabitRouteParams {
   Habits: undefined;
   HabitDetail: { habitId: string };
+  HabitForm: { habitId?: string } | undefined;
 }

@@ -1,0 +1,3 @@
+export { HabitsTile } from './HabitsTile';
+export { habitScreens } from './screens';
+export { TodayHabitsSection } from './TodayHabitsSection';

@@ -1,6 +1,8 @@
 import {
   addLocalDays,
   buildNewSleepLogInput,
+  getLocalDate,
+  getRecordFields,
   parseLocalDate,
   SLEEP_AVERAGE_DAY_COUNT,
   summarizeSleep,
@@ -8,7 +10,6 @@ import {
   type SleepLog,
   type SleepLogInput,
   type SleepSummary,
-  getLocalDate,
 } from '@covey/domain';
 import { findPage, type Page, type PageRequest } from '../queries';
 import type { RecordReader } from '../records';
@@ -22,10 +23,6 @@ function listRecentSleepLogs(reader: RecordReader, today: string): SleepLog[] {
   });
 }
 
-export function getSleepLog(reader: RecordReader, sleepLogId: string): SleepLog | null {
-  return reader.getRecord('SleepLog', sleepLogId);
-}
-
 export function listSleepLogs(reader: RecordReader, request: PageRequest): Page<SleepLog> {
   return findPage(reader, 'SleepLog', { timeColumn: 'end' }, request);
 }
@@ -34,8 +31,17 @@ export function getSleepSummary(reader: RecordReader, today: string): SleepSumma
   return summarizeSleep(listRecentSleepLogs(reader, today), today);
 }
 
-export function getNewSleepLogInput(reader: RecordReader, now: Date): SleepLogInput {
-  return buildNewSleepLogInput(listRecentSleepLogs(reader, getLocalDate(now)), now);
+/** Returns the values that the form opens with: the log's, or else those suggested for a new log. */
+export function getSleepLogInput(
+  reader: RecordReader,
+  sleepLogId: string | undefined,
+  now: Date,
+): SleepLogInput {
+  const sleepLog = sleepLogId === undefined ? null : reader.getRecord('SleepLog', sleepLogId);
+  if (sleepLog === null) {
+    return buildNewSleepLogInput(listRecentSleepLogs(reader, getLocalDate(now)), now);
+  }
+  return getRecordFields<'SleepLog'>(sleepLog);
 }
 
 /** Returns a log other than `excludedId` that shares some time with the interval, or null. */

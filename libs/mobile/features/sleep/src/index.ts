@@ -1,0 +1,2 @@
+export { sleepScreens } from './screens';
+export { SleepTile } from './SleepTile';

@@ -1,4 +1,11 @@
-import { tallyVotes, type Poll, type PollResults } from '@covey/domain';
+import {
+  buildNewPollInput,
+  buildPollInput,
+  tallyVotes,
+  type Poll,
+  type PollInput,
+  type PollResults,
+} from '@covey/domain';
 import type { RecordReader } from '../records';
 
 export interface PollWithResults extends Poll {
@@ -7,6 +14,12 @@ export interface PollWithResults extends Poll {
 
 export function getPoll(reader: RecordReader, pollId: string): Poll | null {
   return reader.getRecord('Poll', pollId);
+}
+
+/** Returns the values that the form opens with: the poll's, or else those of a new poll. */
+export function getPollInput(reader: RecordReader, pollId: string | undefined): PollInput {
+  const poll = pollId === undefined ? null : getPoll(reader, pollId);
+  return poll === null ? buildNewPollInput() : buildPollInput(poll);
 }
 
 export function countPolls(reader: RecordReader): number {

@@ -1,4 +1,5 @@
 export interface PollRouteParams {
   Polls: undefined;
   PollDetail: { pollId: string };
+  PollForm: { pollId?: string } | undefined;
 }

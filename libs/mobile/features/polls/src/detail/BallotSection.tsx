@@ -1,0 +1,44 @@
+import type { Poll } from '@covey/domain';
+import { CheckIndicator, Row, Section, Stack, Text, Touchable } from '@covey/mobile/ui';
+import { useOptionCardStyles } from './useOptionCardStyles';
+import type { Voting } from './useVoting';
+
+const NAMED_HINT = 'You’ll see the results once you’ve voted.';
+const ANONYMOUS_HINT =
+  'Results show counts only, once you’ve voted. If you voted before, this vote replaces that one.';
+
+export function BallotSection({ poll, voting }: { poll: Poll; voting: Voting }): React.JSX.Element {
+  const styles = useOptionCardStyles();
+  const optionRole = poll.multi ? 'checkbox' : 'radio';
+
+  return (
+    <>
+      <Section title="Options">
+        <Stack role={poll.multi ? 'group' : 'radiogroup'} aria-label="Options" gap="sm">
+          {poll.options.map(({ id, label }) => {
+            const isSelected = voting.selectedOptionIds.includes(id);
+            return (
+              <Touchable
+                key={id}
+                role={optionRole}
+                aria-checked={isSelected}
+                onPress={() => voting.selectOption(id)}
+                style={[styles.card, isSelected && styles.highlighted]}
+              >
+                <Row gap="md">
+                  <CheckIndicator shape={optionRole} isChecked={isSelected} />
+                  <Stack isFlexible>
+                    <Text weight="medium">{label}</Text>
+                  </Stack>
+                </Row>
+              </Touchable>
+            );
+          })}
+        </Stack>
+      </Section>
+      <Text variant="caption" tone="textSecondary">
+        {poll.anonymous ? ANONYMOUS_HINT : NAMED_HINT}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { OpenPollsSection } from './OpenPollsSection';
+export { PollsTile } from './PollsTile';
+export { pollScreens } from './screens';

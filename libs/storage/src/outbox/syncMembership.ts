@@ -2,9 +2,9 @@ import { DEFAULT_RECORDS, RECORD_TYPES, type FieldsOf } from '@covey/domain';
 import { listAttachmentNames } from '../attachments';
 import { countStoredRecords, listStoredRecordIds, resetSystemToDefaults } from '../payloads';
 import type { BatchRunner, RecordReader, RecordStore } from '../records';
+import { setRequestedAttachmentNames, setUploadOffsets } from './attachmentTransferState';
 import { enqueueTarget, SYNC_STATE_ID } from './outboxEntries';
 import { clearPairedDevices } from './pairedDevices';
-import { setRequestedAttachmentNames } from './requestedAttachments';
 import { saveSyncState, type SyncState } from './syncState';
 
 const ENTRIES_PER_BATCH = 2000;
@@ -62,6 +62,7 @@ export function leaveSyncGroup(store: RecordStore): Promise<void> {
       database.deleteRecord('SyncState', SYNC_STATE_ID);
       clearPairedDevices(store);
       setRequestedAttachmentNames(store, []);
+      setUploadOffsets(store, {});
     });
   });
 }

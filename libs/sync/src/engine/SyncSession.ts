@@ -16,12 +16,10 @@ export interface SyncSessionOptions {
   onProgress?: (progress: SyncProgress) => void;
 }
 
-/** Connects a group's log to the local database, and holds what outlasts a single cycle. */
+/** Connects a group's log to the local database, for any number of cycles. */
 export class SyncSession {
   /** Whether a live record may lack a file that has not been requested. */
   isAttachmentCheckDue = true;
-  /** Where the interrupted upload of each file continues. */
-  readonly uploadOffsets = new Map<string, number>();
 
   private constructor(
     readonly store: RecordStore,

@@ -51,23 +51,25 @@ it('delivers the record first and hides the file until its last chunk', async ()
   expect(await deviceB.readAttachment(avatarPath)).toBeNull();
 });
 
-it('continues an interrupted upload at the next chunk', async () => {
+it('continues an interrupted upload at the next chunk after an app restart', async () => {
   const { relay, deviceA } = await createGroupWithQueuedAvatar();
   await runInterruptedUpload(deviceA);
   const envelopeCount = relay.envelopes.length;
+  deviceA.restartApp();
 
   await deviceA.runCycle();
 
   expect(relay.envelopes).toHaveLength(envelopeCount + 2);
 });
 
-it('completes a file whose upload an app restart interrupted', async () => {
+it('requests a file again when its first chunks were lost on the receiving device', async () => {
   const { deviceA, deviceB, avatarPath } = await createGroupWithQueuedAvatar();
   await runInterruptedUpload(deviceA);
   await deviceB.runCycle();
-  deviceA.restartApp();
+  const { files } = deviceB.attachments;
+  await files.deletePath(files.attachmentDirectory);
 
-  await runCycles(deviceA, deviceB);
+  await runCycles(deviceA, deviceB, deviceA, deviceB);
 
   expect(await deviceB.readAttachment(avatarPath)).toBe(THREE_CHUNK_FILE.toString('base64'));
 });

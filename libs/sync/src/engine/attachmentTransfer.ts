@@ -1,12 +1,15 @@
 import {
   enqueueTarget,
   findPendingAttachmentName,
+  getUploadOffsets,
   listAttachmentNames,
   listRequestedAttachmentNames,
   readAttachmentChunk,
   removeOutboxEntry,
   setRequestedAttachmentNames,
+  setUploadOffsets,
   type AttachmentStore,
+  type RecordStore,
 } from '@covey/storage';
 import { encodeAttachmentRequest } from '../log/syncPayloads';
 import type { SyncSession } from './SyncSession';
@@ -19,11 +22,18 @@ async function listStoredFileNames({ files }: AttachmentStore): Promise<Set<stri
   return new Set(entries.map(({ name }) => name));
 }
 
+function removeUpload(store: RecordStore, name: string): void {
+  const { [name]: removedOffset, ...otherOffsets } = getUploadOffsets(store);
+  store.runTransaction(() => {
+    removeOutboxEntry(store.database, 'Attachment', name);
+    setUploadOffsets(store, otherOffsets);
+  });
+}
+
 /** Call inside a transaction, once the log holds the last chunk of the file. */
 export function completeAttachmentTransfer(session: SyncSession, name: string): void {
   const { store } = session;
-  removeOutboxEntry(store.database, 'Attachment', name);
-  session.uploadOffsets.delete(name);
+  removeUpload(store, name);
 
   // The request is answered. A file that a gap in its chunks left incomplete is requested again.
   const otherNames = listRequestedAttachmentNames(store).filter((other) => other !== name);
@@ -45,21 +55,19 @@ export async function prepareRequestedUploads(
 
 /** Sends one chunk of a queued file. Resolves to false if no file is queued. */
 export async function pushAttachmentChunk(session: SyncSession): Promise<boolean> {
-  const { store, attachments, uploadOffsets } = session;
+  const { store, attachments } = session;
   const name = await session.accessStore(() => findPendingAttachmentName(store));
   if (name === null) return false;
 
-  const chunk = await readAttachmentChunk(attachments, name, uploadOffsets.get(name) ?? 0);
+  const offsets = await session.accessStore(() => getUploadOffsets(store));
+  const chunk = await readAttachmentChunk(attachments, name, offsets[name] ?? 0);
   if (chunk === null) {
-    uploadOffsets.delete(name);
-    await session.accessStore(() => {
-      store.runTransaction(() => removeOutboxEntry(store.database, 'Attachment', name));
-    });
+    await session.accessStore(() => removeUpload(store, name));
     return true;
   }
   await session.sendPayload(chunk.payload, () => {
     if (chunk.nextOffset === null) completeAttachmentTransfer(session, name);
-    else uploadOffsets.set(name, chunk.nextOffset);
+    else setUploadOffsets(store, { ...offsets, [name]: chunk.nextOffset });
   });
   return true;
 }

@@ -1,5 +1,5 @@
 import { useDeviceServices } from '@covey/mobile/core';
-import { Button, Row, ScrollContent, TextField, useAction } from '@covey/mobile/ui';
+import { Button, Row, ScrollContent, TextField, typography, useAction } from '@covey/mobile/ui';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +8,11 @@ import { useCodeParser, type CodeInputProps } from './useCodeParser';
 export function CodeTextForm({ onCode }: CodeInputProps): React.JSX.Element {
   const { clipboard } = useDeviceServices();
   const [text, setText] = useState('');
-  const { submitText, errorMessage } = useCodeParser(onCode);
+  const { submitText, errorMessage } = useCodeParser((code) => {
+    // The code holds the group key, so it must not stay in the clipboard.
+    clipboard.setText('');
+    onCode(code);
+  });
   const [pasteText] = useAction(async () => setText(await clipboard.getText()));
 
   return (
@@ -41,4 +45,4 @@ export function CodeTextForm({ onCode }: CodeInputProps): React.JSX.Element {
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 140 } });
+const styles = StyleSheet.create({ input: { ...typography.bodySmall, minHeight: 160 } });

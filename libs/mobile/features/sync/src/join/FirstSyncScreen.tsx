@@ -8,7 +8,7 @@ import {
   Screen,
   useGoBack,
 } from '@covey/mobile/ui';
-import { getSyncState, getSystem } from '@covey/storage';
+import { getSyncState } from '@covey/storage';
 import Check from 'lucide-react-native/icons/check';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -47,7 +47,6 @@ function FirstSyncProgress(): React.JSX.Element {
 
 export function FirstSyncScreen(): React.JSX.Element {
   const goBack = useGoBack();
-  const systemName = useLiveQuery(getSystem).name;
   const isComplete = useLiveQuery(getSyncState)?.lastSyncedAt !== null;
 
   return (
@@ -66,7 +65,7 @@ export function FirstSyncScreen(): React.JSX.Element {
           icon={Check}
           sideIcons={[Smartphone, Tablet]}
           title="You’re paired"
-          message={`This device now stays in step with ${systemName || 'your other devices'}.`}
+          message="Your devices now stay in step. Anything the other one is still sending arrives on its own."
         />
       ) : (
         <FirstSyncProgress />

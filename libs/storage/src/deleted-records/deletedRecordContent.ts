@@ -1,4 +1,10 @@
-import { getMessagePreview, getTextExcerpt, isChannelVisible, type RecordOf } from '@covey/domain';
+import {
+  getMessagePreview,
+  getNoteTitle,
+  getTextExcerpt,
+  isChannelVisible,
+  type RecordOf,
+} from '@covey/domain';
 import { listFronterIds } from '../front';
 import { getMemberSummary } from '../members';
 import type { RecordReader } from '../records';
@@ -85,7 +91,7 @@ const CONTENT_READERS: {
   Channel: (_, { name }) => ({ name }),
   Message: readMessageContent,
   Note: (reader, { title, body, isPreviewHidden, memberId, createdAt }) => ({
-    name: title,
+    name: getNoteTitle({ title }),
     text: isPreviewHidden ? null : body,
     isTextHidden: isPreviewHidden,
     memberName: getMemberName(reader, memberId),

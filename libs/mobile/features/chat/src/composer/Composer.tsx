@@ -1,0 +1,169 @@
+import {
+  ATTACHMENT_LABELS,
+  countCharacters,
+  isMessageDraftSendable,
+  MAX_MESSAGE_LENGTH,
+  type Attachment,
+} from '@covey/domain';
+import { formatNumber } from '@covey/mobile/core';
+import { MemberStrip } from '@covey/mobile/member-ui';
+import {
+  createStyles,
+  DOUBLE_TAP_INTERVAL_MS,
+  IconButton,
+  Row,
+  size,
+  spacing,
+  Stack,
+  Text,
+  useShowSnackbar,
+  type TextInputProps,
+} from '@covey/mobile/ui';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Mic from 'lucide-react-native/icons/mic';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getSpeakerScope } from '../channels/getSpeakerScope';
+import { useThread } from '../thread/ThreadContext';
+import { RecordingBar } from '../voice/RecordingBar';
+import { useVoiceRecording } from '../voice/useVoiceRecording';
+import { AttachButton } from './AttachButton';
+import { ComposerInput } from './ComposerInput';
+import { DraftAttachmentPreview, DraftReplyPreview } from './DraftPreviews';
+import type { DraftEditor } from './useMessageDraft';
+
+const COUNTER_MIN_LENGTH = 0.9 * MAX_MESSAGE_LENGTH;
+
+function CharacterCounter({ text }: { text: string }): React.JSX.Element | null {
+  const characterCount = countCharacters(text);
+  if (characterCount < COUNTER_MIN_LENGTH) return null;
+  return (
+    <Text
+      variant="caption"
+      align="right"
+      tone={characterCount > MAX_MESSAGE_LENGTH ? 'error' : 'textSecondary'}
+    >
+      {formatNumber(characterCount)}/{formatNumber(MAX_MESSAGE_LENGTH)}
+    </Text>
+  );
+}
+
+interface ComposerProps {
+  editor: DraftEditor;
+  inputRef: TextInputProps['ref'];
+}
+
+export function Composer({
+  editor: { draft, speakerId, updateDraft, getDraft, sendDraft },
+  inputRef,
+}: ComposerProps): React.JSX.Element {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const showSnackbar = useShowSnackbar();
+  const { channel } = useThread();
+  const lastSendTimeRef = useRef(0);
+
+  const addAttachment = (attachment: Attachment): void => updateDraft({ attachment });
+  const { recordingState, startRecording, stopRecording } = useVoiceRecording(addAttachment);
+
+  const discardAttachment = (attachment: Attachment): void => {
+    updateDraft({ attachment: null });
+    const undoDiscard = (): void => addAttachment(getDraft().attachment ?? attachment);
+    showSnackbar({
+      message: `${ATTACHMENT_LABELS[attachment.kind]} discarded`,
+      action: { label: 'Undo', onPress: undoDiscard },
+    });
+  };
+  const sendMessage = (): void => {
+    lastSendTimeRef.current = Date.now();
+    void sendDraft();
+  };
+  const sendAttachment = (attachment: Attachment): void => {
+    addAttachment(attachment);
+    sendMessage();
+  };
+  const finishRecording = async (
+    handleRecording: (attachment: Attachment) => void,
+  ): Promise<void> => {
+    const attachment = await stopRecording();
+    if (attachment !== null) handleRecording(attachment);
+  };
+  // The record button replaces Send, so it receives the second tap of a double tap.
+  const startRecordingUnlessJustSent = (): void => {
+    if (Math.abs(Date.now() - lastSendTimeRef.current) > DOUBLE_TAP_INTERVAL_MS) startRecording();
+  };
+
+  const { text, replyToId, attachment } = draft;
+  return (
+    <Stack
+      gap="xs"
+      style={[styles.composer, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
+      {replyToId !== null && (
+        <DraftReplyPreview
+          messageId={replyToId}
+          onRemove={() => updateDraft({ replyToId: null })}
+        />
+      )}
+      {attachment && (
+        <DraftAttachmentPreview
+          attachment={attachment}
+          onRemove={() => discardAttachment(attachment)}
+        />
+      )}
+      <View style={styles.speakers}>
+        <MemberStrip
+          {...getSpeakerScope(channel)}
+          isLabelVisible
+          label="Speaking as"
+          selectedId={speakerId}
+          onChange={(memberId) => updateDraft({ speakerId: memberId })}
+        />
+      </View>
+      <CharacterCounter text={text} />
+      {recordingState === null ? (
+        <Row gap="sm" align="flex-end">
+          <View style={styles.button}>
+            <AttachButton isDisabled={attachment !== null} onAttach={addAttachment} />
+          </View>
+          <ComposerInput
+            ref={inputRef}
+            value={text}
+            onChangeText={(newText) => updateDraft({ text: newText })}
+          />
+          <View style={styles.button}>
+            {isMessageDraftSendable(draft) ? (
+              <IconButton icon={ArrowUp} label="Send" variant="primary" onPress={sendMessage} />
+            ) : (
+              <IconButton
+                icon={Mic}
+                label="Record a voice message"
+                onPress={startRecordingUnlessJustSent}
+              />
+            )}
+          </View>
+        </Row>
+      ) : (
+        <RecordingBar
+          {...recordingState}
+          onCancel={() => finishRecording(discardAttachment)}
+          onStop={() => finishRecording(addAttachment)}
+          onSend={() => finishRecording(sendAttachment)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  composer: {
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    borderTopWidth: size.hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  speakers: { paddingLeft: spacing.xs },
+  button: { paddingBottom: 2 },
+}));

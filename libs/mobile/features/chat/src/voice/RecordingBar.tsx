@@ -1,0 +1,85 @@
+import { formatVoiceDuration, MAX_VOICE_DURATION_SEC, WAVEFORM_SAMPLE_COUNT } from '@covey/domain';
+import {
+  accentColors,
+  ColorDot,
+  createStyles,
+  IconButton,
+  radius,
+  Row,
+  spacing,
+  Text,
+  type PressHandler,
+} from '@covey/mobile/ui';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Square from 'lucide-react-native/icons/square';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { RecordingState } from './VoiceRecording';
+import { Waveform } from './Waveform';
+
+/** Until then, a second tap on the record button's position cannot send an empty recording. */
+const MIN_DURATION_SEC = 1;
+const COUNTDOWN_START_SEC = 30;
+
+interface RecordingBarProps extends RecordingState {
+  onCancel: PressHandler;
+  onStop: PressHandler;
+  onSend: PressHandler;
+}
+
+export function RecordingBar({
+  elapsedSec,
+  levels,
+  onCancel,
+  onStop,
+  onSend,
+}: RecordingBarProps): React.JSX.Element {
+  const styles = useStyles();
+  const isTooShort = elapsedSec < MIN_DURATION_SEC;
+  const remainingSec = MAX_VOICE_DURATION_SEC - elapsedSec;
+  const timeText =
+    remainingSec <= COUNTDOWN_START_SEC
+      ? `${formatVoiceDuration(remainingSec)} left`
+      : formatVoiceDuration(elapsedSec);
+  const recentLevels = Array.from(
+    { length: WAVEFORM_SAMPLE_COUNT },
+    (_, index) => levels.at(index - WAVEFORM_SAMPLE_COUNT) ?? 0,
+  );
+
+  return (
+    <Row gap="sm">
+      <IconButton icon={Trash2} label="Cancel recording" onPress={onCancel} />
+      <Row
+        isFlexible
+        gap="sm"
+        accessible
+        role="timer"
+        aria-label={`Recording, ${timeText}`}
+        style={styles.meter}
+      >
+        <ColorDot color={accentColors.rose} />
+        <Text variant="bodySmall" weight="semibold" maxFontSizeMultiplier={1.3} style={styles.time}>
+          {timeText}
+        </Text>
+        <Waveform levels={recentLevels} filledFraction={1} />
+      </Row>
+      <IconButton icon={Square} label="Stop recording" isDisabled={isTooShort} onPress={onStop} />
+      <IconButton
+        icon={ArrowUp}
+        label="Send"
+        variant="primary"
+        isDisabled={isTooShort}
+        onPress={onSend}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  meter: {
+    minHeight: 44,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.full,
+    backgroundColor: colors.surfaceVariant,
+  },
+  time: { fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,2 @@
+export * from './PurgeScheduler';
+export * from './screens';

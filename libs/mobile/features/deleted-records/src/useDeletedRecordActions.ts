@@ -1,0 +1,59 @@
+import { useAppNavigation, useRecordStore } from '@covey/mobile/core';
+import { useCommand, useConfirmation, useShowSnackbar } from '@covey/mobile/ui';
+import {
+  getSyncState,
+  getSystem,
+  purgeDeletedRecord,
+  restoreDeletedRecord,
+  type DeletedRecord,
+} from '@covey/storage';
+import { openRestoredRecord } from './openRestoredRecord';
+import type { RecordDescription } from './useRecordDescription';
+
+const SYNC_NOTICE =
+  'Your paired devices erase it when they next sync. Encrypted history stays on the relay until you choose “Delete my relay data” in Sync.';
+
+export interface DeletedRecordActions {
+  restoreRecord: () => void;
+  confirmPurge: () => Promise<void>;
+}
+
+export function useDeletedRecordActions(
+  record: DeletedRecord,
+  { kind, title, dependents }: RecordDescription,
+): DeletedRecordActions {
+  const navigation = useAppNavigation();
+  const store = useRecordStore();
+  const runCommand = useCommand();
+  const requestConfirmation = useConfirmation();
+  const showSnackbar = useShowSnackbar();
+
+  const restoreRecord = (): void => {
+    if (!runCommand(() => restoreDeletedRecord(store, record.type, record.id))) return;
+    const message = `${kind.label} restored`;
+    if (kind.feature === undefined || getSystem(store).enabledFeatures.includes(kind.feature)) {
+      showSnackbar({
+        message,
+        action: { label: 'Open', onPress: () => openRestoredRecord(navigation, record) },
+      });
+    } else {
+      showSnackbar({ message: `${message}. Turn on ${kind.feature} in Settings to see it.` });
+    }
+  };
+
+  const confirmPurge = async (): Promise<void> => {
+    const subject = dependents === null ? `“${title}”` : `“${title}” and its ${dependents}`;
+    const warning = `${subject} will be erased. Nobody will be able to restore it.`;
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete forever?',
+      message: getSyncState(store) === null ? warning : `${warning}\n\n${SYNC_NOTICE}`,
+      confirmLabel: 'Delete forever',
+      isDestructive: true,
+    });
+    if (isConfirmed && runCommand(() => purgeDeletedRecord(store, record.type, record.id))) {
+      showSnackbar({ message: `${kind.label} deleted forever` });
+    }
+  };
+
+  return { restoreRecord, confirmPurge };
+}

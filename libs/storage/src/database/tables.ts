@@ -113,9 +113,10 @@ export const TABLES = {
     color: 'string',
     searchText: 'string',
   }),
-  HabitCompletion: defineRecordTable({ habitId: 'string', date: 'string', memberId: 'string?' }, [
-    'habitId',
-  ]),
+  HabitCompletion: defineRecordTable(
+    { habitId: 'string', date: 'string', memberId: 'string?', completedAt: 'time?' },
+    ['habitId'],
+  ),
   SleepLog: defineRecordTable({
     start: 'time',
     end: 'time',

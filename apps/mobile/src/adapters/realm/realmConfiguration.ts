@@ -24,7 +24,10 @@ function buildObjectSchema(
 ): Realm.ObjectSchema {
   const properties = Object.entries(columns).map(
     ([column, type]) =>
-      [column, { ...PROPERTY_SCHEMAS[type], indexed: indexes.includes(column) }] as const,
+      [
+        column,
+        { ...PROPERTY_SCHEMAS[type], indexed: column === 'id' || indexes.includes(column) },
+      ] as const,
   );
   return { name, primaryKey: 'id', properties: Object.fromEntries(properties) };
 }

@@ -1,4 +1,10 @@
-import { DEFAULT_CHANNEL_ID, deriveId, getLocalDate, type Member } from '@covey/domain';
+import {
+  DEFAULT_CHANNEL_ID,
+  getHabitCompletionId,
+  getVoteId,
+  getLocalDate,
+  type Member,
+} from '@covey/domain';
 import { addOpenCofront } from './sampleFronts';
 import { MINUTES_PER_DAY, type SampleWriter } from './SampleWriter';
 
@@ -52,9 +58,10 @@ function addAuthoredRecords(writer: SampleWriter, memberId: string, minutesAgo: 
   }).id;
   const date = getLocalDate(writer.now);
   writer.addRecord('HabitCompletion', minutesAgo, {
-    id: deriveId('HabitCompletion', habitId, date, memberId),
+    id: getHabitCompletionId(habitId, date, memberId),
     habitId,
     date,
+    completedAt: writer.getTimestamp(minutesAgo),
     memberId,
   });
 
@@ -65,7 +72,7 @@ function addAuthoredRecords(writer: SampleWriter, memberId: string, minutesAgo: 
     options,
   }).id;
   writer.addRecord('Vote', minutesAgo, {
-    id: deriveId('Vote', pollId, memberId),
+    id: getVoteId(pollId, memberId),
     pollId,
     voterMemberId: memberId,
     optionIds: [chosenOption.id],

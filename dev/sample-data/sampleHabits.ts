@@ -1,4 +1,4 @@
-import { deriveId, getLocalDate, type Habit } from '@covey/domain';
+import { getHabitCompletionId, getLocalDate, type Habit } from '@covey/domain';
 import { getMainMemberId, type MainMemberName } from './sampleMembers';
 import { MINUTES_PER_DAY, type SampleWriter } from './SampleWriter';
 
@@ -67,12 +67,18 @@ function addCompletions(
 
     const date = getLocalDate(day);
     const memberId = getMainMemberId(daysAgo === 0 ? 'Atlas' : writer.pickItem(names));
-    const id = deriveId('HabitCompletion', habitId, date, memberId);
+    const id = getHabitCompletionId(habitId, date, memberId);
     const minutesAgo =
       daysAgo * MINUTES_PER_DAY +
       COMPLETION_MINUTES_AGO -
       (daysAgo === 0 ? 0 : writer.pickInteger(0, 45));
-    writer.addRecord('HabitCompletion', minutesAgo, { id, habitId, date, memberId });
+    writer.addRecord('HabitCompletion', minutesAgo, {
+      id,
+      habitId,
+      date,
+      memberId,
+      completedAt: writer.getTimestamp(minutesAgo),
+    });
   }
 }
 

@@ -1,4 +1,4 @@
-import { deriveId, type Poll } from '@covey/domain';
+import { getVoteId, type Poll } from '@covey/domain';
 import { getMainMemberId, type MainMemberName } from './sampleMembers';
 import { MINUTES_PER_DAY, type SampleWriter } from './SampleWriter';
 
@@ -16,7 +16,7 @@ function addPoll(
   const pollId = writer.addRecord('Poll', minutesAgo, { ...values, options }).id;
   for (const option of options) {
     for (const voterMemberId of option.voterNames.map(getMainMemberId)) {
-      const id = deriveId('Vote', pollId, voterMemberId);
+      const id = getVoteId(pollId, voterMemberId);
       writer.addRecord('Vote', minutesAgo - 10, {
         id,
         pollId,

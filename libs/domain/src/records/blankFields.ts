@@ -58,7 +58,7 @@ export const BLANK_FIELDS: { [Type in RecordType]: FieldsOf<Type> } = {
     assignedMemberIds: [],
     color: NEUTRAL_COLOR,
   },
-  HabitCompletion: { habitId: NIL_ID, date: '1970-01-01', memberId: null },
+  HabitCompletion: { habitId: NIL_ID, date: '1970-01-01', memberId: null, completedAt: null },
   SleepLog: {
     start: EPOCH_TIMESTAMP,
     end: EPOCH_TIMESTAMP,

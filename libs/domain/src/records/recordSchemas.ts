@@ -137,6 +137,8 @@ export const RECORD_SCHEMAS = {
     habitId: idSchema,
     date: localDateSchema,
     memberId: idSchema.nullable(),
+    /** Null if the time is unknown, as for a day that was marked afterwards. */
+    completedAt: timestampSchema.nullable(),
   }),
   SleepLog: metadataSchema.extend({
     start: timestampSchema,

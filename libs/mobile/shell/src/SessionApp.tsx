@@ -7,17 +7,18 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import { buildNavigationTheme } from './navigation/navigationTheme';
 import { RootNavigator } from './navigation/RootNavigator';
-import { SCREENS } from './navigation/screens';
+import { useEnabledScreens } from './navigation/useEnabledScreens';
 
 /** Everything that needs the open database. */
 export function SessionApp(): React.JSX.Element {
   const theme = useTheme();
+  const screens = useEnabledScreens();
   const [isNavigationReady, setIsNavigationReady] = useState(false);
 
   return (
     <ClockProvider>
       <SyncProvider>
-        <ScreenDefinitionsContext value={SCREENS}>
+        <ScreenDefinitionsContext value={screens}>
           <NavigationContainer
             theme={buildNavigationTheme(theme)}
             documentTitle={{ enabled: false }}

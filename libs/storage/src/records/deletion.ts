@@ -1,4 +1,5 @@
 import {
+  applyAutomaticEdit,
   applyDeletionState,
   applyPurge,
   EPOCH_TIMESTAMP,
@@ -81,6 +82,14 @@ export function deleteRecordForever(store: RecordStore, type: RecordType, id: st
   });
 }
 
+function eraseCustomFieldValues(store: RecordStore, fieldId: string): void {
+  const where = { customFields: { containsAll: [fieldId] }, ...INCLUDE_DELETED };
+  for (const member of store.findRecords('Member', { where })) {
+    const customFields = member.customFields.filter((field) => field.fieldId !== fieldId);
+    store.saveLocally('Member', applyAutomaticEdit<'Member'>(member, { customFields }));
+  }
+}
+
 /** Erases the content of a deleted record on this device. Each device purges on its own. */
 export function purgeRecord(store: RecordStore, type: RecordType, id: string): void {
   const record = store.requireRecordOrTombstone(type, id);
@@ -88,5 +97,6 @@ export function purgeRecord(store: RecordStore, type: RecordType, id: string): v
   store.runTransaction(() => {
     store.saveLocally(type, applyPurge(type, record));
     store.database.deleteRecord('Draft', getDraftId(type, id));
+    if (type === 'CustomFieldDef') eraseCustomFieldValues(store, id);
   });
 }

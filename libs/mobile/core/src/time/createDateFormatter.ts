@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { LocaleSettings } from '../services/serviceInterfaces';
@@ -34,6 +35,8 @@ export interface DateFormatter {
   /** 0 is Sunday. */
   firstWeekday: number;
   formatTime: (time: TimeValue) => string;
+  /** An axis label for an hour from 0 to 24: "6:00" or "6 AM". */
+  formatHour: (hour: number) => string;
   formatDate: (time: TimeValue, style: DateStyle) => string;
   /** "Today", "Yesterday", a weekday within the past week, or else a date. */
   formatDay: (time: TimeValue, now: TimeValue) => string;
@@ -53,6 +56,16 @@ export function createDateFormatter(settings: LocaleSettings): DateFormatter {
     minute: '2-digit',
     hourCycle: settings.uses24HourClock ? 'h23' : 'h12',
   });
+
+  const hourFormat = new Intl.DateTimeFormat(settings.languageTag, {
+    hour: 'numeric',
+    hourCycle: 'h12',
+    timeZone: 'UTC',
+  });
+
+  function formatHour(hour: number): string {
+    return settings.uses24HourClock ? `${hour}:00` : hourFormat.format(hour * millisecondsInHour);
+  }
 
   function formatTime(time: TimeValue): string {
     return timeFormat.format(parseTimeValue(time));

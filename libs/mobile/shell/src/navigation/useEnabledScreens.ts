@@ -1,4 +1,4 @@
-import type { ScreenDefinitions } from '@covey/mobile/core';
+import { useDeviceSetting, useIsFeatureEnabled, type ScreenDefinitions } from '@covey/mobile/core';
 import { activitySummaryScreens } from '@covey/mobile/features/activity-summary';
 import { backupScreens } from '@covey/mobile/features/backup';
 import { chatScreens } from '@covey/mobile/features/chat';
@@ -15,11 +15,12 @@ import { searchScreens } from '@covey/mobile/features/search';
 import { settingsScreens } from '@covey/mobile/features/settings';
 import { sleepScreens } from '@covey/mobile/features/sleep';
 import { syncScreens } from '@covey/mobile/features/sync';
+import { useMemo } from 'react';
 import { HomeScreen } from '../home/HomeScreen';
 import { MoreScreen } from '../more/MoreScreen';
 import { DeleteAllDataRoute } from './DeleteAllDataRoute';
 
-export const SCREENS: ScreenDefinitions = {
+const PERMANENT_SCREENS: ScreenDefinitions = {
   Home: { component: HomeScreen, presentation: 'tab', backLabel: 'Home' },
   More: { component: MoreScreen, presentation: 'tab', backLabel: 'More' },
   DeleteAllData: { component: DeleteAllDataRoute, presentation: 'fullScreen' },
@@ -29,14 +30,29 @@ export const SCREENS: ScreenDefinitions = {
   ...deletedRecordScreens,
   ...frontScreens,
   ...groupScreens,
-  ...habitScreens,
   ...importScreens,
   ...memberScreens,
   ...noteScreens,
   ...onboardingScreens,
-  ...pollScreens,
   ...searchScreens,
   ...settingsScreens,
-  ...sleepScreens,
-  ...syncScreens,
 };
+
+/** A navigator closes an open screen when its feature is turned off and its definition goes. */
+export function useEnabledScreens(): ScreenDefinitions {
+  const areHabitsEnabled = useIsFeatureEnabled('habits');
+  const isSleepEnabled = useIsFeatureEnabled('sleep');
+  const arePollsEnabled = useIsFeatureEnabled('polls');
+  const [isSyncEnabled] = useDeviceSetting('isSyncFeatureEnabled');
+
+  return useMemo(
+    () => ({
+      ...PERMANENT_SCREENS,
+      ...(areHabitsEnabled && habitScreens),
+      ...(isSleepEnabled && sleepScreens),
+      ...(arePollsEnabled && pollScreens),
+      ...(isSyncEnabled && syncScreens),
+    }),
+    [areHabitsEnabled, isSleepEnabled, arePollsEnabled, isSyncEnabled],
+  );
+}

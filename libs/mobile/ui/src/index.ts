@@ -54,6 +54,7 @@ export * from './primitives/Stack';
 export * from './primitives/Text';
 export * from './primitives/Touchable';
 export * from './screen/BackButton';
+export * from './screen/DeletedRecordScreen';
 export * from './screen/FormScreen';
 export * from './screen/LeaveFormContext';
 export * from './screen/ModalHeader';

@@ -9,8 +9,9 @@ const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_GAP = 6;
 
 export interface BarChartProps {
-  /** The last bar is highlighted as the current one. */
   values: readonly number[];
+  /** Defaults to the last bar. */
+  highlightedIndex?: number;
   /** The text equivalent for screen readers. */
   description: string;
   color: string;
@@ -44,6 +45,7 @@ function LabelRow({
 
 export function BarChart({
   values,
+  highlightedIndex = values.length - 1,
   description,
   color,
   height,
@@ -57,7 +59,7 @@ export function BarChart({
   const pastColor = blendColors(color, colors.surface, 0.45);
   const getBarColor = (value: number, index: number): string => {
     if (value === 0) return colors.surfaceVariant;
-    return index === values.length - 1 ? color : pastColor;
+    return index === highlightedIndex ? color : pastColor;
   };
 
   return (

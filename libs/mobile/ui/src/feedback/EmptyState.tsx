@@ -39,7 +39,11 @@ export function EmptyState({
       </Stack>
       {children}
       <Stack align="center">
-        {action && <Button {...action} />}
+        {action && (
+          <Stack style={styles.action}>
+            <Button {...action} />
+          </Stack>
+        )}
         {secondaryAction && <Button variant="text" {...secondaryAction} />}
       </Stack>
     </ScrollView>
@@ -85,5 +89,6 @@ const styles = StyleSheet.create({
     paddingBottom: 2 * spacing.xxl,
   },
   text: { width: '100%', maxWidth: 310 },
+  action: { minWidth: 152 },
   progress: { width: 240, height: 20 },
 });

@@ -1,6 +1,6 @@
 import { ValidationError } from '@covey/domain';
 import { useRecordStore } from '@covey/mobile/core';
-import { runUndoable, type RecordStore } from '@covey/storage';
+import { runUndoableWithReconciliation, type RecordStore } from '@covey/storage';
 import { useRef, useState } from 'react';
 import { useShowSnackbar } from './SnackbarProvider';
 
@@ -38,7 +38,7 @@ export function useCommand(): CommandRunner {
 
   return (command, options) =>
     tryWrite(() => {
-      const undoCommand = runUndoable(store, () => void command(store));
+      const undoCommand = runUndoableWithReconciliation(store, () => void command(store));
       if (options === undefined) return;
       const action = { label: 'Undo', onPress: () => tryWrite(undoCommand) };
       showSnackbar({ message: options.undoMessage, action });

@@ -1,1 +1,2 @@
-export {};
+export { Markdown } from './Markdown';
+export { getPlainText } from './parseMarkdown';

@@ -21,7 +21,7 @@ export interface ColorTones {
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_SHAPE_CONTRAST = 1.5;
 const MIN_ICON_CONTRAST = 2;
-const LIGHTNESS_STEP = 0.02;
+const BLEND_STEP = 0.04;
 
 const tonesByKey = new Map<string, ColorTones>();
 
@@ -34,15 +34,12 @@ export function blendColors(color: string, background: string, opacity: number):
 }
 
 function ensureContrast(color: string, background: string, minContrast: number): string {
-  const step = colord(background).isDark() ? LIGHTNESS_STEP : -LIGHTNESS_STEP;
-  let adjustedColor = color;
-  for (let stepCount = 1; stepCount <= 1 / LIGHTNESS_STEP; stepCount++) {
-    if (colord(adjustedColor).contrast(background) >= minContrast) break;
-    adjustedColor = colord(color)
-      .lighten(step * stepCount)
-      .toHex();
+  const contrastingColor = colord(background).isDark() ? fixedColors.white : fixedColors.navy;
+  for (let opacity = 0; opacity < 1; opacity += BLEND_STEP) {
+    const adjustedColor = blendColors(contrastingColor, color, opacity);
+    if (colord(adjustedColor).contrast(background) >= minContrast) return adjustedColor;
   }
-  return adjustedColor;
+  return contrastingColor;
 }
 
 function buildColorTones(color: string, { isDark, colors }: Theme): ColorTones {

@@ -1,1 +1,2 @@
-export {};
+export * from './noteInput';
+export * from './noteTitle';

@@ -1,1 +1,4 @@
-export {};
+export * from './getReminderPlan';
+export * from './noteDrafts';
+export * from './noteQueries';
+export * from './saveNote';

@@ -1,0 +1,66 @@
+import { buildNewNoteInput, getNoteInput, noteInputSchema, type NoteInput } from '@covey/domain';
+import { useDraftSaver, useLiveQuery, useRecordStore, type ScreenProps } from '@covey/mobile/core';
+import { FormScreen, useSchemaForm, useSheetResult } from '@covey/mobile/ui';
+import {
+  getNote,
+  getNoteDraftKey,
+  listFronterIds,
+  saveNote,
+  type RecordReader,
+} from '@covey/storage';
+import isEqual from 'fast-deep-equal';
+import { useEffect, useState } from 'react';
+import { LeaveEditorSheet, RestoredDraftNotice, type DraftChoice } from './DraftControls';
+import { NoteFields } from './NoteFields';
+
+function readBaseline(reader: RecordReader, noteId: string, memberId: string | null): NoteInput {
+  const note = getNote(reader, noteId);
+  if (note !== null) return getNoteInput(note);
+  return buildNewNoteInput({ memberId, authorMemberId: listFronterIds(reader)[0] ?? null });
+}
+
+export function NoteFormScreen({ route }: ScreenProps<'NoteForm'>): React.JSX.Element {
+  const store = useRecordStore();
+  const requestResult = useSheetResult();
+  const [noteId] = useState(() => route.params?.noteId ?? store.generateId());
+  const isNew = useLiveQuery(getNote, noteId) === null;
+  const { initialDraft, saveDraft, clearDraft } = useDraftSaver(getNoteDraftKey(noteId));
+  const [baseline] = useState(
+    () => initialDraft?.baseline ?? readBaseline(store, noteId, route.params?.memberId ?? null),
+  );
+  const form = useSchemaForm(noteInputSchema, initialDraft?.values ?? baseline);
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) =>
+          saveDraft(isEqual(values, baseline) ? null : { noteId, values, baseline }),
+      }),
+    [form, saveDraft, noteId, baseline],
+  );
+
+  const saveValues = (values: NoteInput): void => {
+    saveNote(store, { noteId, values, baseline });
+    clearDraft();
+  };
+  const confirmLeave = async (): Promise<boolean> => {
+    const choice = await requestResult<DraftChoice>((onChoose) => (
+      <LeaveEditorSheet onChoose={onChoose} />
+    ));
+    if (choice === 'discard') saveDraft(initialDraft);
+    return choice !== null;
+  };
+
+  return (
+    <FormScreen
+      title={isNew ? 'New note' : 'Edit note'}
+      form={form}
+      onSave={saveValues}
+      confirmLeave={confirmLeave}
+    >
+      {initialDraft !== null && <RestoredDraftNotice onDelete={clearDraft} />}
+      <NoteFields control={form.control} />
+    </FormScreen>
+  );
+}

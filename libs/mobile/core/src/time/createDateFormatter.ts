@@ -90,6 +90,7 @@ export function createDateFormatter(settings: LocaleSettings): DateFormatter {
   return {
     firstWeekday: settings.firstWeekday,
     formatTime,
+    formatHour,
     formatDate,
     formatDay,
     formatDayAndTime: (time, now) => `${formatDay(time, now)}, ${formatTime(time)}`,

@@ -24,6 +24,7 @@ export * from './feedback/Illustration';
 export * from './feedback/Notice';
 export * from './feedback/Spinner';
 export * from './feedback/useAction';
+export * from './feedback/useLongTask';
 export * from './forms/ColorField';
 export * from './forms/DateTimeField';
 export * from './forms/Field';

@@ -1,6 +1,7 @@
 import { LiveQuery, type RecordReader } from '@covey/storage';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { useRecordStore } from './AppSessionContext';
+import { useQueryResult } from './useQueryResult';
 import { useStableValue } from './useStableValue';
 
 /**
@@ -17,5 +18,5 @@ export function useLiveQuery<Arguments extends unknown[], Result>(
     () => new LiveQuery(database, (reader) => query(reader, ...stableArguments)),
     [database, query, stableArguments],
   );
-  return useSyncExternalStore(liveQuery.subscribeToChanges, liveQuery.getResult);
+  return useQueryResult(liveQuery);
 }

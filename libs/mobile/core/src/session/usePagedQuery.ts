@@ -1,6 +1,7 @@
 import { PagedLiveQuery, type Page, type PageRequest, type RecordReader } from '@covey/storage';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { useRecordStore } from './AppSessionContext';
+import { useQueryResult } from './useQueryResult';
 import { useStableValue } from './useStableValue';
 
 export interface PagedResult<Item> {
@@ -16,11 +17,11 @@ export function usePagedQuery<Arguments extends unknown[], Item extends { id: st
 ): PagedResult<Item> {
   const { database } = useRecordStore();
   const stableArguments = useStableValue(queryArguments);
-  const { subscribeToChanges, getResult, loadNextPage } = useMemo(
+  const pagedQuery = useMemo(
     () =>
       new PagedLiveQuery(database, (reader, request) => query(reader, request, ...stableArguments)),
     [database, query, stableArguments],
   );
-  const { records, nextCursor } = useSyncExternalStore(subscribeToChanges, getResult);
-  return { records, hasNextPage: nextCursor !== null, loadNextPage };
+  const { records, nextCursor } = useQueryResult(pagedQuery);
+  return { records, hasNextPage: nextCursor !== null, loadNextPage: pagedQuery.loadNextPage };
 }

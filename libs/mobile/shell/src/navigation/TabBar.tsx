@@ -1,12 +1,24 @@
-import { useMemberTerm, type TabName } from '@covey/mobile/core';
+import { TAB_ROUTE_NAMES, useMemberTerm, type TabName } from '@covey/mobile/core';
 import { createStyles, Icon, radius, size, spacing, Text, Touchable } from '@covey/mobile/ui';
 import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { use } from 'react';
 import { View } from 'react-native';
-import { TABS } from './tabs';
+
+const TAB_ICONS = {
+  HomeTab: House,
+  MembersTab: UsersRound,
+  FrontTab: ArrowLeftRight,
+  ChatTab: MessageCircle,
+  MoreTab: LayoutGrid,
+};
 
 interface TabButtonProps {
   name: TabName;
@@ -17,12 +29,11 @@ interface TabButtonProps {
 function TabButton({ name, isSelected, onPress }: TabButtonProps): React.JSX.Element {
   const styles = useStyles();
   const memberTerm = useMemberTerm();
-  const { initialRouteName, icon } = TABS[name];
 
   return (
     <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-        <Icon icon={icon} size={22} tone={isSelected ? 'brand' : 'textSecondary'} />
+        <Icon icon={TAB_ICONS[name]} size={22} tone={isSelected ? 'brand' : 'textSecondary'} />
       </View>
       <Text
         variant="label"
@@ -32,7 +43,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): React.JSX.Ele
         maxFontSizeMultiplier={1.2}
         style={styles.label}
       >
-        {name === 'MembersTab' ? memberTerm.capitalizedPlural : initialRouteName}
+        {name === 'MembersTab' ? memberTerm.capitalizedPlural : TAB_ROUTE_NAMES[name]}
       </Text>
     </Touchable>
   );

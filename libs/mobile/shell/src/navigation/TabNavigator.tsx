@@ -1,7 +1,7 @@
+import { TAB_ROUTE_NAMES } from '@covey/mobile/core';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StackNavigator } from './StackNavigator';
 import { TabBar } from './TabBar';
-import { TABS } from './tabs';
 
 const BottomTabs = createBottomTabNavigator();
 
@@ -12,7 +12,7 @@ export function TabNavigator(): React.JSX.Element {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {Object.entries(TABS).map(([name, { initialRouteName }]) => (
+      {Object.entries(TAB_ROUTE_NAMES).map(([name, initialRouteName]) => (
         <BottomTabs.Screen key={name} name={name}>
           {() => <StackNavigator initialRouteName={initialRouteName} presentations={['tab']} />}
         </BottomTabs.Screen>

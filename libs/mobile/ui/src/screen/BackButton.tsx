@@ -1,16 +1,20 @@
 import { radius, size, spacing } from '@covey/design-tokens';
 import {
+  TAB_ROUTE_NAMES,
   useAppNavigation,
   useMemberTerm,
   useScreenDefinitions,
   type RouteName,
 } from '@covey/mobile/core';
-import { useNavigationState, useRoute } from '@react-navigation/native';
+import { findFocusedRoute, useNavigationState, useRoute } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+
+// A navigator has no state until the user navigates within it.
+const FIRST_ROUTE_NAMES: Record<string, RouteName> = { Tabs: 'Home', ...TAB_ROUTE_NAMES };
 
 /** Returns the route under this screen in its stack, or undefined for the first screen. */
 export function usePreviousRouteName(): RouteName | undefined {
@@ -18,7 +22,10 @@ export function usePreviousRouteName(): RouteName | undefined {
   return useNavigationState(({ routes }) => {
     const index = routes.findIndex((route) => route.key === key);
     // A screen that is animating out has already left the state.
-    return (index === -1 ? routes.at(-1) : routes[index - 1])?.name as RouteName | undefined;
+    const route = index === -1 ? routes.at(-1) : routes[index - 1];
+    if (route === undefined) return undefined;
+    const { name } = (route.state && findFocusedRoute(route.state)) ?? route;
+    return FIRST_ROUTE_NAMES[name] ?? (name as RouteName);
   });
 }
 

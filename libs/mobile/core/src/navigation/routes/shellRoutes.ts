@@ -1,6 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-export type TabName = 'HomeTab' | 'MembersTab' | 'FrontTab' | 'ChatTab' | 'MoreTab';
+/** The first screen of each tab. */
+export const TAB_ROUTE_NAMES = {
+  HomeTab: 'Home',
+  MembersTab: 'Members',
+  FrontTab: 'Front',
+  ChatTab: 'Chat',
+  MoreTab: 'More',
+} as const;
+
+export type TabName = keyof typeof TAB_ROUTE_NAMES;
 
 export interface ShellRouteParams {
   Welcome: undefined;

@@ -97,9 +97,11 @@ export function addMembers(writer: SampleWriter, memberCount: number): string[] 
     return { fieldId: id, value };
   });
 
-  const memberIds = MAIN_MEMBER_NAMES.map((name) =>
-    addMainMember(writer, name, name === 'Atlas' ? { customFields } : {}),
-  );
+  const extraValues: Partial<Record<MainMemberName, Partial<Member>>> = {
+    Atlas: { customFields },
+    Wren: { summaryReadAt: writer.getTimestamp(120) },
+  };
+  const memberIds = MAIN_MEMBER_NAMES.map((name) => addMainMember(writer, name, extraValues[name]));
   const otherNames = [
     ...GIVEN_NAMES,
     ...SECOND_NAMES.flatMap((second) => GIVEN_NAMES.map((given) => `${given} ${second}`)),

@@ -34,9 +34,10 @@ export const COLUMN_DERIVERS: {
   },
   MemberAlias: () => ({}),
   Group: ({ name }) => ({ searchText: buildSearchText(name) }),
-  FrontSession: ({ end, deleted, note }) => ({
+  FrontSession: ({ start, end, deleted, note }) => ({
     isOpen: end === null && !deleted,
-    effectiveEnd: end === null ? OPEN_SESSION_END : Date.parse(end),
+    // A merge can leave `end` before `start`. Such a session must still be found at its start.
+    effectiveEnd: end === null ? OPEN_SESSION_END : Math.max(Date.parse(start), Date.parse(end)),
     searchText: buildSearchText(note),
   }),
   FrontComment: ({ text }) => ({ searchText: buildSearchText(text) }),

@@ -37,21 +37,21 @@ it('keeps a member who was added while the form was open', () => {
   expect(getChannel(store, id)).toMatchObject({ name: 'Trips', memberIds });
 });
 
-it('restores the messages of a channel that was deleted while the form was open', () => {
+it('restores the messages of a channel that was deleted while the form was open', async () => {
   const { id } = createChannel(store, PLANS_INPUT);
   insertTestRecord(store, 'Message', { channelId: id, text: 'Hello' });
-  deleteChannel(store, id);
+  await deleteChannel(store, id);
 
   updateChannel(store, id, { ...PLANS_INPUT, name: 'Trips' }, PLANS_INPUT);
 
   expect(countChannelMessages(store, id)).toBe(1);
 });
 
-it('deletes a channel together with its messages', () => {
+it('deletes a channel together with its messages', async () => {
   const { id } = createChannel(store, PLANS_INPUT);
   insertTestRecord(store, 'Message', { channelId: id });
 
-  deleteChannel(store, id);
+  await deleteChannel(store, id);
 
   expect(getChannel(store, id)).toBeNull();
   expect(countChannelMessages(store, id)).toBe(0);
@@ -72,7 +72,7 @@ describe('the default channel', () => {
     );
   });
 
-  it('cannot be deleted', () => {
-    expect(() => deleteChannel(store, DEFAULT_CHANNEL_ID)).toThrow('This channel stays');
+  it('cannot be deleted', async () => {
+    await expect(deleteChannel(store, DEFAULT_CHANNEL_ID)).rejects.toThrow('This channel stays');
   });
 });

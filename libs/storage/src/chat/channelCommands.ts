@@ -6,7 +6,13 @@ import {
   type Channel,
   type ChannelInput,
 } from '@covey/domain';
-import { deleteRecord, restoreRecord, type RecordStore } from '../records';
+import {
+  listDeleteWrites,
+  restoreRecord,
+  runWritesInBatches,
+  type RecordStore,
+  type WriteProgressListener,
+} from '../records';
 
 export function createChannel(store: RecordStore, input: ChannelInput): Channel {
   return store.createRecord('Channel', parseInput(channelInputSchema, input));
@@ -29,9 +35,13 @@ export function updateChannel(
   });
 }
 
-export function deleteChannel(store: RecordStore, channelId: string): void {
+export async function deleteChannel(
+  store: RecordStore,
+  channelId: string,
+  onProgress?: WriteProgressListener,
+): Promise<void> {
   if (channelId === DEFAULT_CHANNEL_ID) {
     throw new ValidationError('This channel stays, so everyone has a place to talk.');
   }
-  deleteRecord(store, 'Channel', channelId);
+  await runWritesInBatches(store, () => listDeleteWrites(store, 'Channel', channelId), onProgress);
 }

@@ -54,7 +54,7 @@ beforeEach(() => {
 
 describe('deletePurgedAttachments', () => {
   it('deletes a new file of a record that was deleted forever', async () => {
-    purgeDeletedRecord(store, 'Member', insertDeletedMemberWithAvatar());
+    await purgeDeletedRecord(store, 'Member', insertDeletedMemberWithAvatar());
 
     await deletePurgedAttachments(store, attachments);
 
@@ -74,7 +74,7 @@ describe('deletePurgedAttachments', () => {
   });
 
   it('deletes the file in the draft of a purged channel', async () => {
-    purgeDeletedRecord(store, 'Channel', insertDeletedChannelWithDraft());
+    await purgeDeletedRecord(store, 'Channel', insertDeletedChannelWithDraft());
 
     await deletePurgedAttachments(store, attachments);
 
@@ -84,7 +84,7 @@ describe('deletePurgedAttachments', () => {
   it('keeps an unreferenced file that belonged to no purged record', async () => {
     const formFileName = `${randomUUID()}.jpg`;
     createFile(formFileName);
-    purgeDeletedRecord(store, 'Member', insertDeletedMemberWithAvatar());
+    await purgeDeletedRecord(store, 'Member', insertDeletedMemberWithAvatar());
 
     await deletePurgedAttachments(store, attachments);
 
@@ -92,7 +92,7 @@ describe('deletePurgedAttachments', () => {
   });
 
   it('keeps a file that a running import references again', async () => {
-    purgeDeletedRecord(store, 'Member', insertDeletedMemberWithAvatar());
+    await purgeDeletedRecord(store, 'Member', insertDeletedMemberWithAvatar());
     const runningImport = store.runBulkTransaction(async (runBatch) => {
       await runBatch(() => insertTestRecord(store, 'Note'));
       await runBatch(() => insertTestRecord(store, 'Member', { avatarPath: FILE_NAME }));
@@ -104,7 +104,7 @@ describe('deletePurgedAttachments', () => {
   });
 
   it('keeps a file queued when deleting it fails', async () => {
-    purgeDeletedRecord(store, 'Member', insertDeletedMemberWithAvatar());
+    await purgeDeletedRecord(store, 'Member', insertDeletedMemberWithAvatar());
     jest.spyOn(files, 'deletePath').mockRejectedValue(new Error('EIO'));
 
     await expect(deletePurgedAttachments(store, attachments)).rejects.toThrow('EIO');

@@ -30,76 +30,76 @@ beforeEach(() => {
 });
 
 describe('restoreDeletedRecord', () => {
-  it('restores a channel with only the messages that were deleted with it', () => {
-    restoreDeletedRecord(store, 'Channel', insertDeletedChannel().channelId);
+  it('restores a channel with only the messages that were deleted with it', async () => {
+    await restoreDeletedRecord(store, 'Channel', insertDeletedChannel().channelId);
 
     expect(listMessageTexts()).toEqual(['Together']);
   });
 
-  it('restores the deleted channel of a message', () => {
+  it('restores the deleted channel of a message', async () => {
     const { channelId, earlierMessageId } = insertDeletedChannel();
 
-    restoreDeletedRecord(store, 'Message', earlierMessageId);
+    await restoreDeletedRecord(store, 'Message', earlierMessageId);
 
     expect(store.getRecord('Channel', channelId)?.name).toBe('Plans');
     expect(listMessageTexts()).toEqual(['Earlier', 'Together']);
   });
 
-  it('restores the deleted session of a comment', () => {
+  it('restores the deleted session of a comment', async () => {
     const sessionId = insertTestRecord(store, 'FrontSession').id;
     const commentId = insertTestRecord(store, 'FrontComment', { sessionId }).id;
     deleteRecord(store, 'FrontComment', commentId);
     clock.advanceTime(1000);
     deleteRecord(store, 'FrontSession', sessionId);
 
-    restoreDeletedRecord(store, 'FrontComment', commentId);
+    await restoreDeletedRecord(store, 'FrontComment', commentId);
 
     expect([store.countRecords('FrontSession'), store.countRecords('FrontComment')]).toEqual([
       1, 1,
     ]);
   });
 
-  it('restores a habit with its completions', () => {
+  it('restores a habit with its completions', async () => {
     const habitId = insertTestRecord(store, 'Habit').id;
     insertTestRecord(store, 'HabitCompletion', { habitId });
     deleteRecord(store, 'Habit', habitId);
 
-    restoreDeletedRecord(store, 'Habit', habitId);
+    await restoreDeletedRecord(store, 'Habit', habitId);
 
     expect(store.countRecords('HabitCompletion', { habitId })).toBe(1);
   });
 
-  it('does not reopen a session after a later switch', () => {
+  it('does not reopen a session after a later switch', async () => {
     const { id } = insertTestRecord(store, 'FrontSession', { start: '2027-01-08T09:00:00.000Z' });
     deleteRecord(store, 'FrontSession', id);
     const memberId = insertTestRecord(store, 'Member').id;
     insertTestRecord(store, 'FrontSession', { memberId, start: '2027-01-08T11:00:00.000Z' });
 
-    restoreDeletedRecord(store, 'FrontSession', id);
+    await restoreDeletedRecord(store, 'FrontSession', id);
 
     expect(listFronterIds(store)).toEqual([memberId]);
   });
 
-  it('refuses a purged record', () => {
+  it('refuses a purged record', async () => {
     const { channelId } = insertDeletedChannel();
-    purgeDeletedRecord(store, 'Channel', channelId);
+    await purgeDeletedRecord(store, 'Channel', channelId);
 
-    expect(() => restoreDeletedRecord(store, 'Channel', channelId)).toThrow(
+    await expect(restoreDeletedRecord(store, 'Channel', channelId)).rejects.toThrow(
       'That was deleted forever',
     );
   });
 });
 
 describe('purgeDeletedRecord', () => {
-  it('erases every message of a channel, whenever it was deleted', () => {
-    purgeDeletedRecord(store, 'Channel', insertDeletedChannel().channelId);
+  it('erases every message of a channel, whenever it was deleted', async () => {
+    await purgeDeletedRecord(store, 'Channel', insertDeletedChannel().channelId);
 
     expect(listMessageTexts(true)).toEqual([null, null]);
   });
 
-  it('refuses a record that is not deleted', () => {
+  it('refuses a record that is not deleted', async () => {
     const { id } = insertTestRecord(store, 'Note');
 
-    expect(() => purgeDeletedRecord(store, 'Note', id)).toThrow('That was just restored');
+    await expect(purgeDeletedRecord(store, 'Note', id)).rejects.toThrow('That was just restored');
   });
 });

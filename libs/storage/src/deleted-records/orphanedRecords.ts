@@ -1,24 +1,14 @@
-import {
-  applyPurge,
-  EPOCH_TIMESTAMP,
-  RECORD_TYPES,
-  ZERO_HLC,
-  type RecordType,
-} from '@covey/domain';
+import { applyPurge, EPOCH_TIMESTAMP, RECORD_TYPES, ZERO_HLC } from '@covey/domain';
 import {
   DEPENDENT_RECORDS,
   INCLUDE_DELETED,
   type RecordReader,
+  type RecordReference,
   type RecordStore,
 } from '../records';
 
-interface RecordKey {
-  type: RecordType;
-  id: string;
-}
-
 /** Returns the dependents that have content under a purged parent: a concurrent write leaves them. */
-export function listOrphanedRecords(reader: RecordReader): RecordKey[] {
+export function listOrphanedRecords(reader: RecordReader): RecordReference[] {
   return RECORD_TYPES.flatMap((parentType) => {
     const dependency = DEPENDENT_RECORDS[parentType];
     if (dependency === undefined) return [];
@@ -36,7 +26,7 @@ export function listOrphanedRecords(reader: RecordReader): RecordKey[] {
 }
 
 /** No user deleted this record, so its tombstone has the zero clock and deletes nothing elsewhere. */
-export function purgeOrphanedRecord(store: RecordStore, { type, id }: RecordKey): void {
+export function purgeOrphanedRecord(store: RecordStore, { type, id }: RecordReference): void {
   const record = store.requireRecordOrTombstone(type, id);
   const fieldHlcs = { deleted: ZERO_HLC, purgeAt: ZERO_HLC };
   const tombstone = record.deleted

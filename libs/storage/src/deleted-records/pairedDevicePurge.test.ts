@@ -50,7 +50,7 @@ it('lets the other device restore a deleted channel with its message and file', 
   const { deviceA, deviceB, channelId, findCopies } = await createGroupWithDeletedChannel();
   await runCycles(deviceA, deviceB);
 
-  restoreDeletedRecord(deviceB.store, 'Channel', channelId);
+  await restoreDeletedRecord(deviceB.store, 'Channel', channelId);
   await runCycles(deviceB, deviceA);
 
   expect(deviceA.store.countRecords('Message', { channelId })).toBe(1);
@@ -60,7 +60,7 @@ it('lets the other device restore a deleted channel with its message and file', 
 it('leaves no copy on either device after "Delete forever"', async () => {
   const { deviceA, deviceB, channelId, findCopies } = await createGroupWithDeletedChannel();
 
-  purgeDeletedRecord(deviceA.store, 'Channel', channelId);
+  await purgeDeletedRecord(deviceA.store, 'Channel', channelId);
   await runCycles(deviceA, deviceB, deviceA);
 
   expect(await findCopies(deviceA)).toEqual(NO_COPIES);
@@ -84,7 +84,7 @@ it('leaves no copy of a message sent while its channel was being deleted forever
   const { deviceA, deviceB, channelId, findCopies } = await createGroupWithDeletedChannel();
   deviceB.createRecord('Message', { channelId, text: 'Secret reply' });
 
-  purgeDeletedRecord(deviceA.store, 'Channel', channelId);
+  await purgeDeletedRecord(deviceA.store, 'Channel', channelId);
   await runCycles(deviceB, deviceA, deviceB, deviceA);
 
   expect(await findCopies(deviceA)).toEqual(NO_COPIES);

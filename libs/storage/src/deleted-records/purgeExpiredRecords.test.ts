@@ -4,7 +4,7 @@ import { insertTestRecord } from '@covey/test/storage/buildTestRecord';
 import { createTestStore, TestClock } from '@covey/test/storage/createTestStore';
 import { millisecondsInDay } from 'date-fns/constants';
 import { countPendingChanges, saveSyncState } from '../outbox';
-import { deleteRecord, deleteRecordForever, type RecordStore } from '../records';
+import { deleteRecord, deleteRecordForever, WRITE_BATCH_SIZE, type RecordStore } from '../records';
 import { findNextPurgeTime, purgeExpiredRecords, runScheduledPurge } from './purgeExpiredRecords';
 
 const RETENTION_MS = 30 * millisecondsInDay;
@@ -107,6 +107,22 @@ describe('purgeExpiredRecords', () => {
 });
 
 describe('runScheduledPurge', () => {
+  it('purges one batch, with the messages before their channel', () => {
+    const channelId = insertTestRecord(store, 'Channel', { name: 'Plans' }).id;
+    store.runTransaction(() =>
+      Array.from({ length: WRITE_BATCH_SIZE + 1 }, () =>
+        insertTestRecord(store, 'Message', { channelId }),
+      ),
+    );
+    deleteRecord(store, 'Channel', channelId);
+    clock.advanceTime(RETENTION_MS);
+
+    runScheduledPurge(store);
+
+    expect(store.countRecords('Message', { channelId, deleted: true })).toBe(1);
+    expect(store.getRow('Channel', channelId)?.name).toBe('Plans');
+  });
+
   it('erases an orphaned message outside a sync group', () => {
     const { id } = insertOrphanedMessage();
 

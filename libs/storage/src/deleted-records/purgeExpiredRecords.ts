@@ -1,21 +1,35 @@
 import { RECORD_TYPES } from '@covey/domain';
 import { getSyncState } from '../outbox';
-import { purgeRecord, type RecordReader, type RecordStore } from '../records';
+import {
+  purgeRecord,
+  runWrites,
+  WRITE_BATCH_SIZE,
+  type PendingWrite,
+  type RecordReader,
+  type RecordStore,
+} from '../records';
 import { listOrphanedRecords, purgeOrphanedRecord } from './orphanedRecords';
-import { runPurgeTransaction } from './purgedAttachments';
+import { appendAttachmentQueueWrite } from './purgedAttachments';
 
 export const RESTORABLE_FILTER = { isRestorable: true, deleted: true };
 
-function purgeExpiredTombstones(store: RecordStore): void {
+/** Dependents come before their parents, so a partial run leaves no orphaned record. */
+function listExpiryWrites(store: RecordStore, limit?: number): PendingWrite[] {
   const where = { ...RESTORABLE_FILTER, purgeAt: { lte: store.getNow().getTime() } };
-  const expiredRecords = RECORD_TYPES.flatMap((type) =>
-    store.findRows(type, { where, select: ['id'] }).map(({ id }) => ({ type, id })),
-  );
-  if (expiredRecords.length === 0) return;
+  return RECORD_TYPES.flatMap((type) =>
+    store.findRows(type, { where, select: ['id'], limit }).map(({ id }) => ({ type, id })),
+  )
+    .reverse()
+    .slice(0, limit)
+    .map((target) => () => purgeRecord(store, target.type, target.id));
+}
 
-  runPurgeTransaction(store, () => {
-    for (const { type, id } of expiredRecords) purgeRecord(store, type, id);
-  });
+function listOrphanWrites(store: RecordStore): PendingWrite[] {
+  return listOrphanedRecords(store).map((target) => () => purgeOrphanedRecord(store, target));
+}
+
+function runPurgeWrites(store: RecordStore, writes: PendingWrite[]): void {
+  if (writes.length > 0) runWrites(store, appendAttachmentQueueWrite(store, writes));
 }
 
 /**
@@ -23,22 +37,17 @@ function purgeExpiredTombstones(store: RecordStore): void {
  * under a purged parent. Their files are queued for `deletePurgedAttachments`.
  */
 export function purgeExpiredRecords(store: RecordStore): void {
-  purgeExpiredTombstones(store);
-  const orphanedRecords = listOrphanedRecords(store);
-  if (orphanedRecords.length === 0) return;
-
-  runPurgeTransaction(store, () => {
-    for (const key of orphanedRecords) purgeOrphanedRecord(store, key);
-  });
+  runPurgeWrites(store, listExpiryWrites(store));
+  runPurgeWrites(store, listOrphanWrites(store));
 }
 
 /**
- * Like `purgeExpiredRecords`, for a caller that has not just pulled. In a sync group it leaves
- * orphaned records to the next pull, which may bring a restore of their parent.
+ * Like `purgeExpiredRecords`, but for one batch, so that it never blocks the UI. In a sync group it
+ * leaves orphaned records to the next pull, which may bring a restore of their parent.
  */
 export function runScheduledPurge(store: RecordStore): void {
-  if (getSyncState(store) === null) purgeExpiredRecords(store);
-  else purgeExpiredTombstones(store);
+  runPurgeWrites(store, listExpiryWrites(store, WRITE_BATCH_SIZE));
+  if (getSyncState(store) === null) runPurgeWrites(store, listOrphanWrites(store));
 }
 
 /** Returns the earliest `purgeAt` of a restorable record in epoch milliseconds, or null if none. */

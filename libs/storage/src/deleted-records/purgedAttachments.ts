@@ -6,6 +6,7 @@ import {
   INCLUDE_DELETED,
   setLocalValue,
   type LocalValueKey,
+  type PendingWrite,
   type RecordReader,
   type RecordStore,
 } from '../records';
@@ -36,15 +37,18 @@ export function setPurgedAttachmentNames(store: RecordStore, names: string[]): v
 }
 
 /**
- * Runs `purge`, and queues the files that lose their last reference in the same transaction, so
- * that they are deleted even if the app quits first.
+ * Appends a write that queues the files which `purgeWrites` leave without a reference. It shares
+ * their transaction, so the files are deleted even if the app quits first.
  */
-export function runPurgeTransaction(store: RecordStore, purge: () => void): void {
-  store.runTransaction(() => {
-    const previousNames = getReferencedAttachmentNames(store);
-    purge();
+export function appendAttachmentQueueWrite(
+  store: RecordStore,
+  purgeWrites: PendingWrite[],
+): PendingWrite[] {
+  const previousNames = getReferencedAttachmentNames(store);
+  const queuePurgedNames = (): void => {
     const remainingNames = getReferencedAttachmentNames(store);
     const purgedNames = [...previousNames].filter((name) => !remainingNames.has(name));
     setPurgedAttachmentNames(store, [...listPurgedAttachmentNames(store), ...purgedNames]);
-  });
+  };
+  return [...purgeWrites, queuePurgedNames];
 }

@@ -4,12 +4,11 @@ import {
   applyPurge,
   EPOCH_TIMESTAMP,
   getDefaultPurgeTime,
-  type RecordOf,
   type RecordType,
-  type TypedRecord,
 } from '@covey/domain';
 import type { Where } from '../database';
 import { getDraftId } from './localValues';
+import { runWrites, type PendingWrite } from './pendingWrites';
 import { INCLUDE_DELETED, type RecordReader } from './RecordReader';
 import type { RecordStore } from './RecordStore';
 
@@ -23,63 +22,81 @@ export const DEPENDENT_RECORDS: Partial<
   Poll: { type: 'Vote', parentColumn: 'pollId' },
 };
 
+export interface RecordReference {
+  type: RecordType;
+  id: string;
+}
+
+/** The parent is first, so that no other device receives a restored dependent before its parent. */
 function listWithDependents(
   reader: RecordReader,
-  type: RecordType,
-  record: RecordOf<RecordType>,
+  parent: RecordReference,
   dependentFilter: Where<RecordType>,
-): TypedRecord[] {
-  const parent = { type, record } as TypedRecord;
-  const dependency = DEPENDENT_RECORDS[type];
+): RecordReference[] {
+  const dependency = DEPENDENT_RECORDS[parent.type];
   if (dependency === undefined) return [parent];
 
-  const where = { [dependency.parentColumn]: record.id, ...dependentFilter };
-  const dependents = reader.findRecords(dependency.type, { where });
-  return [
-    parent,
-    ...dependents.map((dependent) => ({ type: dependency.type, record: dependent }) as TypedRecord),
-  ];
+  const { type, parentColumn } = dependency;
+  const where = { [parentColumn]: parent.id, ...dependentFilter };
+  const dependents = reader.findRows(type, { where, select: ['id'] });
+  return [parent, ...dependents.map(({ id }) => ({ type, id }))];
 }
 
 function saveDeletionState(
   store: RecordStore,
-  records: TypedRecord[],
+  { type, id }: RecordReference,
   purgeAt: string | null,
 ): void {
-  const context = store.getWriteContext();
-  store.runTransaction(() => {
-    for (const { type, record } of records) {
-      const current = applyDeletionState(record, purgeAt, context);
-      store.saveChange({ type, previous: record, current });
-    }
+  const previous = store.requireRecordOrTombstone(type, id);
+  const current = applyDeletionState(previous, purgeAt, store.getWriteContext());
+  store.saveChange({ type, previous, current });
+}
+
+export function listDeleteWrites(store: RecordStore, type: RecordType, id: string): PendingWrite[] {
+  if (store.getRecord(type, id) === null) return [];
+  const purgeAt = getDefaultPurgeTime(store.getNow());
+  return listWithDependents(store, { type, id }, { deleted: false }).map(
+    (target) => () => saveDeletionState(store, target, purgeAt),
+  );
+}
+
+export function listRestoreWrites(
+  store: RecordStore,
+  type: RecordType,
+  id: string,
+): PendingWrite[] {
+  const row = store.getRow(type, id, ['isRestorable', 'purgeAt']);
+  if (row === null || !row.isRestorable) return [];
+  const dependentFilter = { deleted: true, isRestorable: true, purgeAt: row.purgeAt };
+  return listWithDependents(store, { type, id }, dependentFilter).map(
+    (target) => () => saveDeletionState(store, target, null),
+  );
+}
+
+export function listDeleteForeverWrites(
+  store: RecordStore,
+  type: RecordType,
+  id: string,
+): PendingWrite[] {
+  return listWithDependents(store, { type, id }, INCLUDE_DELETED).map((target) => () => {
+    saveDeletionState(store, target, EPOCH_TIMESTAMP);
+    purgeRecord(store, target.type, target.id);
   });
 }
 
 /** Deletes a record and its dependents. They can be restored until their `purgeAt`. */
 export function deleteRecord(store: RecordStore, type: RecordType, id: string): void {
-  const record = store.getRecord(type, id);
-  if (record === null) return;
-  const records = listWithDependents(store, type, record, { deleted: false });
-  saveDeletionState(store, records, getDefaultPurgeTime(store.getNow()));
+  runWrites(store, listDeleteWrites(store, type, id));
 }
 
 /** Restores a record and the dependents that were deleted with it, unless it is already purged. */
 export function restoreRecord(store: RecordStore, type: RecordType, id: string): void {
-  const row = store.getRow(type, id, ['isRestorable', 'purgeAt']);
-  if (row === null || !row.isRestorable) return;
-  const record = store.requireRecordOrTombstone(type, id);
-  const dependentFilter = { deleted: true, isRestorable: true, purgeAt: row.purgeAt };
-  saveDeletionState(store, listWithDependents(store, type, record, dependentFilter), null);
+  runWrites(store, listRestoreWrites(store, type, id));
 }
 
 /** Deletes a record and its dependents, and erases their content at once. */
 export function deleteRecordForever(store: RecordStore, type: RecordType, id: string): void {
-  const record = store.requireRecordOrTombstone(type, id);
-  const records = listWithDependents(store, type, record, INCLUDE_DELETED);
-  store.runTransaction(() => {
-    saveDeletionState(store, records, EPOCH_TIMESTAMP);
-    for (const target of records) purgeRecord(store, target.type, target.record.id);
-  });
+  runWrites(store, listDeleteForeverWrites(store, type, id));
 }
 
 function eraseCustomFieldValues(store: RecordStore, fieldId: string): void {

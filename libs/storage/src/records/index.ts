@@ -3,6 +3,7 @@ export { OPEN_SESSION_END } from './derivedColumns';
 export * from './incomingRecords';
 export * from './localValues';
 export * from './openRecordStore';
+export * from './pendingWrites';
 export * from './RecordReader';
 export * from './RecordStore';
 export { yieldToEventLoop, type BatchRunner } from './TransactionRunner';

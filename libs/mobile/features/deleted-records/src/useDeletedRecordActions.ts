@@ -1,5 +1,5 @@
 import { useAppNavigation, useRecordStore } from '@covey/mobile/core';
-import { useCommand, useConfirmation, useShowSnackbar } from '@covey/mobile/ui';
+import { useConfirmation, useLongCommand, useShowSnackbar } from '@covey/mobile/ui';
 import {
   getSyncState,
   getSystem,
@@ -14,7 +14,7 @@ const SYNC_NOTICE =
   'Your paired devices erase it when they next sync. Encrypted history stays on the relay until you choose “Delete my relay data” in Sync.';
 
 export interface DeletedRecordActions {
-  restoreRecord: () => void;
+  restoreRecord: () => Promise<void>;
   confirmPurge: () => Promise<void>;
 }
 
@@ -24,12 +24,15 @@ export function useDeletedRecordActions(
 ): DeletedRecordActions {
   const navigation = useAppNavigation();
   const store = useRecordStore();
-  const runCommand = useCommand();
+  const runLongCommand = useLongCommand();
   const requestConfirmation = useConfirmation();
   const showSnackbar = useShowSnackbar();
 
-  const restoreRecord = (): void => {
-    if (!runCommand(() => restoreDeletedRecord(store, record.type, record.id))) return;
+  const restoreRecord = async (): Promise<void> => {
+    const isRestored = await runLongCommand('Restoring', (onProgress) =>
+      restoreDeletedRecord(store, record.type, record.id, onProgress),
+    );
+    if (!isRestored) return;
     const message = `${kind.label} restored`;
     if (kind.feature === undefined || getSystem(store).enabledFeatures.includes(kind.feature)) {
       showSnackbar({
@@ -50,9 +53,11 @@ export function useDeletedRecordActions(
       confirmLabel: 'Delete forever',
       isDestructive: true,
     });
-    if (isConfirmed && runCommand(() => purgeDeletedRecord(store, record.type, record.id))) {
-      showSnackbar({ message: `${kind.label} deleted forever` });
-    }
+    if (!isConfirmed) return;
+    const isPurged = await runLongCommand('Deleting forever', (onProgress) =>
+      purgeDeletedRecord(store, record.type, record.id, onProgress),
+    );
+    if (isPurged) showSnackbar({ message: `${kind.label} deleted forever` });
   };
 
   return { restoreRecord, confirmPurge };

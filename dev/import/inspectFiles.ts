@@ -7,11 +7,15 @@ import {
   type ImportFormat,
   type ImportWarning,
 } from '@covey/importers';
-import { AttachmentStore, Database, openRecordStore, type RecordReader } from '@covey/storage';
+import {
+  AttachmentStore,
+  Database,
+  openRecordStore,
+  type FileSystem,
+  type RecordReader,
+} from '@covey/storage';
 import { InMemoryEngine } from '../fakes/InMemoryEngine';
-import { InMemoryFileSystem } from '../fakes/InMemoryFileSystem';
 import { createFakeImageEncoder } from './createFakeImageEncoder';
-import { nodeFileReader } from './nodeFileReader';
 
 const FIXED_TIME = '2027-01-01T00:00:00.000Z';
 const CONTENT_TYPES = RECORD_TYPES.filter((type) => type !== 'Device' && type !== 'MemberAlias');
@@ -35,14 +39,13 @@ function listRecords(reader: RecordReader, type: RecordType): object[] {
 }
 
 /** Imports the files at `paths`, in order, into an empty database. The result is deterministic. */
-export async function inspectFiles(paths: string[]): Promise<Inspection> {
+export async function inspectFiles(files: FileSystem, paths: string[]): Promise<Inspection> {
   let idCount = 0;
   const generateId = (): string => deriveId('inspect', (idCount += 1));
   const store = openRecordStore(new Database(new InMemoryEngine()), {
     getNow: () => new Date(FIXED_TIME),
     generateId,
   });
-  const files = new InMemoryFileSystem();
   const options = {
     store,
     attachments: new AttachmentStore(files, generateId),
@@ -52,7 +55,7 @@ export async function inspectFiles(paths: string[]): Promise<Inspection> {
   let format: Inspection['format'] = null;
   const warnings: Inspection['warnings'] = [];
   for (const path of paths) {
-    const [source] = await readImportFile(nodeFileReader, path);
+    const [source] = await readImportFile(files, path);
     const preview = await previewImport(store, source, DEFAULT_IMPORT_CHOICES);
     const report = await applyImport(preview, options);
     format ??= source.format;

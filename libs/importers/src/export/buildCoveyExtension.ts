@@ -12,9 +12,10 @@ function convertHabit(reader: RecordReader, habit: Habit): object {
     schedule: habit.schedule,
     member_ids: habit.assignedMemberIds,
     created_at: habit.createdAt,
-    completions: completions.map(({ date, memberId, createdAt }) => ({
+    completions: completions.map(({ date, memberId, completedAt, createdAt }) => ({
       date,
       member_id: memberId,
+      completed_at: completedAt,
       created_at: createdAt,
     })),
   };

@@ -134,6 +134,7 @@ async function insertOneOfEverything() {
     id: getHabitCompletionId(habitId, '2026-03-02', memberId),
     habitId,
     date: '2026-03-02',
+    completedAt: end,
     memberId,
   });
   insertRecord('SleepLog', { start, end, quality: 4, memberId, note: 'Dreams' });

@@ -3,7 +3,7 @@ import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { REFUSAL_TEXTS } from '../report/refusalTexts';
 import { MAX_IMPORT_BYTE_LENGTH, MAX_UNPACKED_BYTE_LENGTH, MEBIBYTE } from './limits';
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+export const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const READ_AHEAD_BYTE_LENGTH = 8 * MEBIBYTE;
 
 export function isZipFile(bytes: Uint8Array): boolean {

@@ -1,10 +1,16 @@
-// Expo's runtime installs `TextDecoder` on Hermes, but React Native's types do not declare it.
-declare const TextDecoder: new (
-  encoding: 'utf-8',
-  options: { fatal: boolean },
-) => { decode(bytes: Uint8Array): string };
+export interface Utf8Decoder {
+  decode(bytes: Uint8Array, options?: { stream: boolean }): string;
+}
 
-/** Drops a byte-order mark. Invalid bytes throw if `fatal` is set, and become U+FFFD otherwise. */
-export function decodeUtf8(bytes: Uint8Array, options = { fatal: false }): string {
-  return new TextDecoder('utf-8', options).decode(bytes);
+// Expo's runtime installs `TextDecoder` on Hermes, but React Native's types do not declare it.
+declare const TextDecoder: new (encoding?: 'utf-8', options?: { fatal: boolean }) => Utf8Decoder;
+
+/** Drops a byte-order mark, and replaces invalid bytes with U+FFFD. */
+export function decodeUtf8(bytes: Uint8Array): string {
+  return new TextDecoder().decode(bytes);
+}
+
+/** Returns a decoder that drops a byte-order mark and throws on invalid bytes. */
+export function createStrictUtf8Decoder(): Utf8Decoder {
+  return new TextDecoder('utf-8', { fatal: true });
 }

@@ -6,40 +6,54 @@ import { REFUSAL_TEXTS } from '../report/refusalTexts';
 import { WarningCounter } from '../report/WarningCounter';
 import type { ImportSource } from '../source/ImportSource';
 import { RecordIdMap } from '../source/RecordIdMap';
-import { decodeJson } from './decodeJson';
+import { throwIfCancelled, type TaskControl } from '../TaskControl';
+import { decodeJson, type ByteChunks } from './decodeJson';
 import { MAX_IMPORT_BYTE_LENGTH, MEBIBYTE } from './limits';
-import { isZipFile, ZipArchive } from './ZipArchive';
+import { isZipFile, ZIP_SIGNATURE, ZipArchive } from './ZipArchive';
 
-// The phone's file API returns base64, so one read of a whole file would hold it three times.
-const READ_CHUNK_BYTE_LENGTH = MEBIBYTE;
+const CHUNK_BYTE_LENGTH = MEBIBYTE / 4;
 const PLURALPORT_PATH_PATTERN = /(^|\/)(openplural|pluralport)\.json$/;
 
-export type FileReader = Pick<FileSystem, 'getFileSize' | 'readBytes'>;
+function* iterateChunks(
+  byteLength: number,
+  readChunk: (position: number) => Uint8Array | Promise<Uint8Array>,
+  control: TaskControl,
+): ByteChunks {
+  for (let position = 0; position < byteLength; position += CHUNK_BYTE_LENGTH) {
+    throwIfCancelled(control);
+    yield yieldToEventLoop().then(() => readChunk(position));
+  }
+}
 
-async function readFileBytes(files: FileReader, path: string): Promise<Uint8Array> {
-  const byteLength = await files.getFileSize(path);
-  if (byteLength === null) throw new Error(`No file exists at path ${path}`);
-  if (byteLength > MAX_IMPORT_BYTE_LENGTH) throw new ValidationError(REFUSAL_TEXTS.fileTooLarge);
-
+async function joinChunks(chunks: ByteChunks, byteLength: number): Promise<Uint8Array> {
   const bytes = new Uint8Array(byteLength);
-  for (let position = 0; position < byteLength; position += READ_CHUNK_BYTE_LENGTH) {
-    bytes.set(await files.readBytes(path, position, READ_CHUNK_BYTE_LENGTH), position);
+  let position = 0;
+  for (const chunk of chunks) {
+    bytes.set(await chunk, position);
+    position += CHUNK_BYTE_LENGTH;
   }
   return bytes;
 }
 
-function createSource(fields: Omit<ImportSource, 'recordIds'>): ImportSource {
-  return { ...fields, recordIds: new RecordIdMap(fields.data.app, fields.data.system.id) };
+function createSource(
+  fields: Pick<ImportSource, 'format' | 'data'> & Partial<ImportSource>,
+): ImportSource {
+  const recordIds = new RecordIdMap(fields.data.app, fields.data.system.id);
+  return {
+    recordIds,
+    parserWarnings: new WarningCounter(),
+    archive: null,
+    archiveDirectory: '',
+    ...fields,
+  };
 }
 
-function parseJsonFile(
-  bytes: Uint8Array,
-  archive: ZipArchive | null = null,
-  archiveDirectory = '',
-): ImportSource {
+async function parseJsonFile(chunks: ByteChunks): Promise<ImportSource> {
   const parserWarnings = new WarningCounter();
-  const { format, data } = parseImportJson(decodeJson(bytes), parserWarnings);
-  return createSource({ format, data, parserWarnings, archive, archiveDirectory });
+  return createSource({
+    ...parseImportJson(await decodeJson(chunks), parserWarnings),
+    parserWarnings,
+  });
 }
 
 function getDirectory(path: string): string {
@@ -57,27 +71,29 @@ function listDocumentPaths(archive: ZipArchive): string[] {
   return [...new Map(pluralPortPaths.map((path) => [getDirectory(path), path])).values()];
 }
 
-function parseArchive(archive: ZipArchive): ImportSource[] {
+async function parseArchive(archive: ZipArchive, control: TaskControl): Promise<ImportSource[]> {
   const documentPaths = listDocumentPaths(archive);
   if (documentPaths.length === 0) {
     const data = parseAvatarArchive(archive.listPaths());
-    if (data === null) return [];
-    const parserWarnings = new WarningCounter();
-    return [
-      createSource({
-        format: 'simply-plural-avatars',
-        data,
-        parserWarnings,
-        archive,
-        archiveDirectory: '',
-      }),
-    ];
+    return data === null ? [] : [createSource({ format: 'simply-plural-avatars', data, archive })];
   }
-  return documentPaths.map((path) => {
+
+  const sources: ImportSource[] = [];
+  for (const path of documentPaths) {
     const bytes = archive.readEntry(path);
     if (bytes === null) throw new ValidationError(REFUSAL_TEXTS.damagedArchive);
-    return parseJsonFile(bytes, archive, getDirectory(path));
-  });
+    const chunks = iterateChunks(
+      bytes.length,
+      (position) => bytes.subarray(position, position + CHUNK_BYTE_LENGTH),
+      control,
+    );
+    sources.push({
+      ...(await parseJsonFile(chunks)),
+      archive,
+      archiveDirectory: getDirectory(path),
+    });
+  }
+  return sources;
 }
 
 /**
@@ -85,14 +101,24 @@ function parseArchive(archive: ZipArchive): ImportSource[] {
  * that names the cause if the file cannot be imported.
  */
 export async function readImportFile(
-  files: FileReader,
+  files: FileSystem,
   path: string,
+  control: TaskControl = {},
 ): Promise<[ImportSource, ...ImportSource[]]> {
-  const bytes = await readFileBytes(files, path);
-  await yieldToEventLoop();
-  const [firstSource, ...otherSources] = isZipFile(bytes)
-    ? parseArchive(new ZipArchive(bytes))
-    : [parseJsonFile(bytes)];
+  const byteLength = await files.getFileSize(path);
+  if (byteLength === null) throw new Error(`No file exists at path ${path}`);
+  if (byteLength > MAX_IMPORT_BYTE_LENGTH) throw new ValidationError(REFUSAL_TEXTS.fileTooLarge);
+
+  const chunks = iterateChunks(
+    byteLength,
+    (position) => files.readBytes(path, position, CHUNK_BYTE_LENGTH),
+    control,
+  );
+  const [firstSource, ...otherSources] = isZipFile(
+    await files.readBytes(path, 0, ZIP_SIGNATURE.length),
+  )
+    ? await parseArchive(new ZipArchive(await joinChunks(chunks, byteLength)), control)
+    : [await parseJsonFile(chunks)];
   if (firstSource === undefined) throw new ValidationError(REFUSAL_TEXTS.unknownFormat);
   return [firstSource, ...otherSources];
 }
@@ -100,7 +126,7 @@ export async function readImportFile(
 /** Resolves to a Simply Plural `source` together with the avatar ZIP at `path`. */
 export async function addAvatarArchive(
   source: ImportSource,
-  files: FileReader,
+  files: FileSystem,
   path: string,
 ): Promise<ImportSource> {
   const [{ format, archive, archiveDirectory }] = await readImportFile(files, path);

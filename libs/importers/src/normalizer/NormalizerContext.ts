@@ -26,17 +26,18 @@ export interface StaleFront {
 }
 
 function findLastActivityTime(data: SourceData, now: number): number | null {
-  const times = [
-    (data.sessions ?? []).map(({ start, end, isOpen }) =>
-      Math.max(start ?? 0, isOpen ? 0 : (end ?? 0)),
-    ),
-    ...[data.comments, data.messages, data.notes].map((rows = []) =>
-      rows.map(({ time }) => time ?? 0),
-    ),
-  ];
-  return (
-    times.flat().reduce((latest, time) => (time > latest && time <= now ? time : latest), 0) || null
-  );
+  let lastTime = 0;
+  const includeTime = (time: number | null = null): void => {
+    if (time !== null && time <= now) lastTime = Math.max(lastTime, time);
+  };
+  for (const { start, end, isOpen } of data.sessions ?? []) {
+    includeTime(start);
+    if (!isOpen) includeTime(end);
+  }
+  for (const rows of [data.comments, data.messages, data.notes]) {
+    for (const { time } of rows ?? []) includeTime(time);
+  }
+  return lastTime === 0 ? null : Math.floor(lastTime);
 }
 
 /** The state of one pass over a source. */

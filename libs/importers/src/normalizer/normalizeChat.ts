@@ -103,7 +103,8 @@ export function* normalizeChat(context: NormalizerContext): Generator<ImportReco
     channels.map((channel) => [channel.id, channel]),
   );
   const messages = listImportableMessages(context);
-  const messageIds = new Set(messages.map(({ id }) => id));
+  const repliedIds = new Set(messages.map(({ replyToId }) => replyToId));
+  const replyTargetIds = new Set(messages.map(({ id }) => id).filter((id) => repliedIds.has(id)));
 
   const orphanCount = messages.filter(({ channelId }) => !channelsById.has(channelId)).length;
   context.warnings.addWarning('orphanMessage', orphanCount);
@@ -112,7 +113,7 @@ export function* normalizeChat(context: NormalizerContext): Generator<ImportReco
 
   for (const message of messages) {
     const { replyToId } = message;
-    const isReply = replyToId !== null && replyToId !== message.id && messageIds.has(replyToId);
+    const isReply = replyToId !== null && replyToId !== message.id && replyTargetIds.has(replyToId);
     if (replyToId !== null && !isReply) context.warnings.addWarning('orphanReply');
     const channel = channelsById.get(message.channelId) ?? FALLBACK_CHANNEL;
     yield* splitMessage(context, message, {

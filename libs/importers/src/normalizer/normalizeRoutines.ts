@@ -1,6 +1,6 @@
 import { getHabitCompletionId, MAX_NAME_LENGTH, MAX_SLEEP_NOTE_LENGTH } from '@covey/domain';
 import { fitName, fitOptionalText } from './fitText';
-import { formatTime, type ImportRecord } from './ImportRecord';
+import { formatOptionalTime, formatTime, type ImportRecord } from './ImportRecord';
 import { normalizeColor } from './normalizeColor';
 import type { NormalizerContext } from './NormalizerContext';
 import { resolveMemberships } from './resolveMemberships';
@@ -29,7 +29,12 @@ export function* normalizeHabits(context: NormalizerContext): Generator<ImportRe
         type: 'HabitCompletion',
         id: getHabitCompletionId(habitId, date, memberId),
         time,
-        fields: { habitId, date, memberId },
+        fields: {
+          habitId,
+          date,
+          memberId,
+          completedAt: formatOptionalTime(completion.completedAt),
+        },
       };
     }
   }

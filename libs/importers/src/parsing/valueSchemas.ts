@@ -39,8 +39,11 @@ function readSessionEnd(value: unknown): { end: number | null; isOpen: boolean }
 }
 
 /** An optional field never fails its row: `readValue` maps a missing or malformed value too. */
-function createOptionalSchema<Value>(readValue: (value: unknown) => Value): z.ZodType<Value> {
-  return rawValue.transform(readValue);
+export function createOptionalSchema<Value>(
+  readValue: (value: unknown) => Value,
+): z.ZodType<Value> {
+  // Unlike a codec, `transform` allocates a closure per value, which doubles the peak memory.
+  return z.codec(rawValue, z.any(), { decode: readValue, encode: (value: unknown) => value });
 }
 
 export const rawValue = z.unknown().optional();

@@ -37,12 +37,12 @@ export class ImportTally {
 
   countWrite(record: ImportRecord, { action }: PlannedWrite): void {
     this.hasChanges ||= action === 'insert' || action === 'extend';
-    if (action === 'extend') this.extendedCount += 1;
     if (action === 'reject') this.context.warnings.addWarning('oversizedRecord');
 
     const isShownToUsers =
       record.type !== 'MemberAlias' && record.type !== 'System' && !record.isTombstone;
     if (!isShownToUsers) return;
+    if (action === 'extend') this.extendedCount += 1;
     if (action === 'keep') this.keptCount += 1;
     if (action === 'insert') {
       this.countAddition(

@@ -9,7 +9,7 @@ export const REFUSAL_TEXTS = {
   damagedJson:
     'This file is incomplete or damaged: it isn’t valid JSON. It may have been cut off while downloading. Try another copy.',
   invalidEncoding:
-    'This file is incomplete, or was saved in an encoding other than UTF-8. Use the original export, or save it again as UTF-8.',
+    'This file is damaged, or was saved in an encoding other than UTF-8. Use the original export, or save it again as UTF-8.',
   unknownFormat:
     'Covey doesn’t recognize this file’s format. It reads exports from Simply Plural, PluralKit, PluralPort, Octocon, Ampersand and Tupperbox. A Covey backup opens under Backup.',
   ampersandArchive:

@@ -62,7 +62,7 @@ export const WARNING_TEXTS = {
     'Simply Plural exported them encrypted, and only it had the key.',
   ),
   missingAsset: defineOmission(
-    'Pictures and recordings that aren’t in the file',
+    'Pictures or audio not in this file',
     'If you have them in a ZIP from the same app, you can import it any time.',
   ),
   remoteAsset: defineOmission(

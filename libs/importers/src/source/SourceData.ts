@@ -147,7 +147,12 @@ export interface SourceHabit {
   memberIds: string[];
   color: string | null;
   time: number | null;
-  completions: { date: string; memberId: string | null; time: number | null }[];
+  completions: {
+    date: string;
+    memberId: string | null;
+    completedAt: number | null;
+    time: number | null;
+  }[];
 }
 
 export interface SourceSleepLog {

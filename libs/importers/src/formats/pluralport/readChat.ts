@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { groupItems } from '../../parsing/collections';
 import { readObject, type JsonObject } from '../../parsing/jsonValues';
-import { readRows } from '../../parsing/readRows';
+import { iterateValidRows, readRows } from '../../parsing/readRows';
 import { optionalText, optionalTime, requiredText, textList } from '../../parsing/valueSchemas';
 import type { WarningCounter } from '../../report/WarningCounter';
 import { COVEY_APP_ID } from '../../source/appIds';
@@ -51,7 +51,7 @@ export function readChat(
       memberIds: row.participant_member_ids,
       time: row.created_at,
     })),
-    messages: readRows(chat.messages, messageSchema, warnings).map((row) => {
+    messages: Array.from(iterateValidRows(chat.messages, messageSchema, warnings), (row) => {
       const linkedAssetIds = attachmentsByMessageId.get(row.id)?.map((link) => link.asset_id) ?? [];
       return {
         id: row.id,

@@ -29,8 +29,18 @@ const habitSchema = recordSchema.extend({
 });
 
 const completionSchema = z
-  .object({ date: localDateSchema, member_id: optionalText, created_at: optionalTime })
-  .transform((row) => ({ date: row.date, memberId: row.member_id, time: row.created_at }));
+  .object({
+    date: localDateSchema,
+    member_id: optionalText,
+    completed_at: optionalTime,
+    created_at: optionalTime,
+  })
+  .transform((row) => ({
+    date: row.date,
+    completedAt: row.completed_at,
+    memberId: row.member_id,
+    time: row.created_at,
+  }));
 
 const sleepLogSchema = recordSchema.extend({
   started_at: requiredTime,

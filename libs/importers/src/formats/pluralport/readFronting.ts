@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { joinParagraphs } from '../../parsing/collections';
 import { convertSwitches } from '../../parsing/convertSwitches';
 import type { JsonObject } from '../../parsing/jsonValues';
-import { readRows } from '../../parsing/readRows';
+import { iterateValidRows, readRows } from '../../parsing/readRows';
 import {
   optionalText,
   optionalTime,
@@ -75,17 +75,18 @@ export function readFronting(
   file: JsonObject,
   warnings: WarningCounter,
 ): Pick<SourceData, 'sessions' | 'comments'> {
-  const periods = readRows(file.front_periods, periodSchema, warnings);
+  const periodSessions = Array.from(
+    iterateValidRows(file.front_periods, periodSchema, warnings),
+    (row) => convertPeriod(row, warnings),
+  ).flat();
   // A file with both describes the same history twice.
-  const events = periods.length > 0 ? [] : readRows(file.front_events, eventSchema, warnings);
+  const events =
+    periodSessions.length > 0 ? [] : readRows(file.front_events, eventSchema, warnings);
   const switches = events.map((row) => ({
     time: row.at,
     memberIds: readRows(row.assignments, assignmentSchema, warnings).map((link) => link.member_id),
   }));
-  const sessions = [
-    ...periods.flatMap((row) => convertPeriod(row, warnings)),
-    ...convertSwitches(switches, warnings),
-  ];
+  const sessions = [...periodSessions, ...convertSwitches(switches, warnings)];
 
   const eventNotes = events
     .filter(({ note }) => note !== null)

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readObject } from '../../parsing/jsonValues';
-import { optionalTime, rawObject, requiredText } from '../../parsing/valueSchemas';
+import { createOptionalSchema, optionalTime, requiredText } from '../../parsing/valueSchemas';
 
 export const recordSchema = z.object({ id: requiredText, created_at: optionalTime });
 
@@ -9,5 +9,7 @@ export function createExtensionSchema<Value>(
   app: string,
   schema: z.ZodType<Value>,
 ): z.ZodType<Value> {
-  return rawObject.transform((extensions): unknown => readObject(extensions[app])).pipe(schema);
+  return createOptionalSchema((extensions): unknown =>
+    readObject(readObject(extensions)[app]),
+  ).pipe(schema);
 }

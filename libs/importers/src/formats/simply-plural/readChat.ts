@@ -8,7 +8,7 @@ import {
   readObject,
   type JsonObject,
 } from '../../parsing/jsonValues';
-import { readRows } from '../../parsing/readRows';
+import { iterateValidRows, readRows } from '../../parsing/readRows';
 import { optionalText, optionalTime, readText, requiredText } from '../../parsing/valueSchemas';
 import type { WarningCounter } from '../../report/WarningCounter';
 import type { SourceData, SourceMessage } from '../../source/SourceData';
@@ -17,20 +17,21 @@ const BASE64_PATTERN = /^[A-Za-z\d+/]*={0,2}$/;
 
 const channelSchema = z.object({ _id: requiredText, name: optionalText, desc: optionalText });
 
-const messageSchema = z
-  .object({
-    _id: requiredText,
-    channel: optionalText,
-    writer: optionalText,
-    sender: optionalText,
-    message: optionalText,
-    writtenAt: optionalTime,
-    timestamp: optionalTime,
-    updatedAt: optionalTime,
-    replyTo: optionalText,
-    iv: optionalText,
-  })
-  .transform((row): SourceMessage => ({
+const messageSchema = z.object({
+  _id: requiredText,
+  channel: optionalText,
+  writer: optionalText,
+  sender: optionalText,
+  message: optionalText,
+  writtenAt: optionalTime,
+  timestamp: optionalTime,
+  updatedAt: optionalTime,
+  replyTo: optionalText,
+  iv: optionalText,
+});
+
+function convertMessage(row: z.output<typeof messageSchema>): SourceMessage {
+  return {
     id: row._id,
     channelId: row.channel,
     authorId: row.writer ?? row.sender,
@@ -39,7 +40,8 @@ const messageSchema = z
     editedAt: row.updatedAt === row.writtenAt ? null : row.updatedAt,
     replyToId: row.replyTo,
     isEncrypted: row.iv !== null,
-  }));
+  };
+}
 
 function isBase64(text: string): boolean {
   return text.length % 4 === 0 && BASE64_PATTERN.test(text);
@@ -72,7 +74,7 @@ export function readChat(
   warnings: WarningCounter,
 ): Pick<SourceData, 'channels' | 'messages'> {
   const rows = [...listRows(file.chatMessages), ...listChannelKeyedRows(file)];
-  const messages = readRows(rows, messageSchema, warnings);
+  const messages = Array.from(iterateValidRows(rows, messageSchema, warnings), convertMessage);
   if (!isChatEncrypted(file, messages)) {
     for (const message of messages) message.isEncrypted = false;
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { listRows, readObject, type JsonObject } from '../../parsing/jsonValues';
-import { readRows } from '../../parsing/readRows';
+import { iterateValidRows, readRows } from '../../parsing/readRows';
 import {
   optionalFlag,
   optionalText,
@@ -11,23 +11,14 @@ import {
 import type { WarningCounter } from '../../report/WarningCounter';
 import type { SourceComment, SourceData, SourceSession } from '../../source/SourceData';
 
-const historySchema = z
-  .object({
-    _id: requiredText,
-    member: requiredText,
-    live: optionalFlag,
-    startTime: optionalTime,
-    endTime: optionalTime,
-    customStatus: optionalText,
-  })
-  .transform((row): SourceSession => ({
-    id: row._id,
-    memberId: row.member,
-    start: row.startTime,
-    end: row.endTime,
-    isOpen: row.live,
-    note: row.customStatus,
-  }));
+const historySchema = z.object({
+  _id: requiredText,
+  member: requiredText,
+  live: optionalFlag,
+  startTime: optionalTime,
+  endTime: optionalTime,
+  customStatus: optionalText,
+});
 
 const legacyFronterSchema = z
   .object({ _id: requiredText, startTime: optionalTime })
@@ -45,6 +36,17 @@ const commentSchema = z.object({
   text: optionalText,
   time: optionalTime,
 });
+
+function convertHistoryRow(row: z.output<typeof historySchema>): SourceSession {
+  return {
+    id: row._id,
+    memberId: row.member,
+    start: row.startTime,
+    end: row.endTime,
+    isOpen: row.live,
+    note: row.customStatus,
+  };
+}
 
 function readComments(file: JsonObject, warnings: WarningCounter): SourceComment[] {
   const legacyRows = listRows(file.frontHistory)
@@ -77,7 +79,10 @@ export function readFrontHistory(
   const isMigrated = listRows(file.frontHistory).some((row) => 'live' in readObject(row));
   return {
     sessions: [
-      ...readRows(file.frontHistory, historySchema, warnings),
+      ...Array.from(
+        iterateValidRows(file.frontHistory, historySchema, warnings),
+        convertHistoryRow,
+      ),
       ...(isMigrated ? [] : readRows(file.fronters, legacyFronterSchema, warnings)),
     ],
     comments: readComments(file, warnings),

@@ -68,5 +68,6 @@ export const previewComponents: DeviceComponents = {
   DatabaseProvider: ({ children }) => children,
   DateTimePicker,
   QrScanner,
-  SheetTextInput: TextInput,
+  // A browser scrolls to a focused field even while its sheet is still sliding in.
+  SheetTextInput: (props) => <TextInput {...props} autoFocus={false} />,
 };

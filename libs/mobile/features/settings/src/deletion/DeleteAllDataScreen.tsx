@@ -2,7 +2,9 @@ import { useAppNavigation, useAppSession, useAuthentication } from '@covey/mobil
 import {
   Button,
   CheckRow,
+  getErrorMessage,
   ListCard,
+  Notice,
   Screen,
   ScrollContent,
   TextField,
@@ -12,8 +14,6 @@ import { useState } from 'react';
 import { DeletionSummary } from './DeletionSummary';
 
 const CONFIRMATION_WORD = 'DELETE';
-const RELAY_FAILURE_MESSAGE =
-  'Couldn’t delete the relay data, so nothing here was deleted. Try again, or untick that option.';
 
 export interface DeleteAllDataScreenProps {
   hasRelayData: boolean;
@@ -29,18 +29,33 @@ export function DeleteAllDataScreen({
   const authenticateUser = useAuthentication();
   const [confirmationText, setConfirmationText] = useState('');
   const [includesRelayData, setIncludesRelayData] = useState(false);
+  const [relayErrorMessage, setRelayErrorMessage] = useState<string | null>(null);
 
   const [startDeletion, isDeleting] = useAction(async () => {
+    setRelayErrorMessage(null);
     if (!(await authenticateUser('Delete all data'))) return;
-    // The relay goes first, because the local deletion discards the only key that can request it.
-    if (hasRelayData && includesRelayData) await deleteRelayData();
-    // Leaving the screen during a slow relay request cancels the rest.
+    try {
+      // The relay goes first, because the local deletion discards the key that signs the request.
+      if (hasRelayData && includesRelayData) await deleteRelayData();
+    } catch (error) {
+      setRelayErrorMessage(getErrorMessage(error, 'The relay data couldn’t be deleted.'));
+      return;
+    }
+    // Leaving the screen during a slow relay request cancels the local deletion.
     if (navigation.isFocused()) deleteAllData();
-  }, RELAY_FAILURE_MESSAGE);
+  });
 
   return (
     <Screen
       title="Delete all data"
+      toolbar={
+        relayErrorMessage !== null && (
+          <Notice
+            kind="error"
+            message={`Nothing on this device was deleted. ${relayErrorMessage}`}
+          />
+        )
+      }
       footer={
         <Button
           label="Delete everything"

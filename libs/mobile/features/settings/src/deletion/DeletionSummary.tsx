@@ -1,5 +1,6 @@
 import {
   formatCount,
+  formatList,
   formatTimeAgo,
   useAppNavigation,
   useDeviceSetting,
@@ -30,19 +31,25 @@ export function DeletionSummary(): React.JSX.Element {
   const counts = useLiveQuery(countContent);
   const [lastBackupAt] = useDeviceSetting('lastBackupAt');
 
-  const contentText = [
-    formatCount(counts.members, memberTerm),
-    formatCount(counts.sessions, 'front session'),
-    formatCount(counts.messages, 'message'),
-    formatCount(counts.notes, 'note'),
-  ].join(', ');
+  const contentTexts = [
+    { count: counts.members, noun: memberTerm },
+    { count: counts.sessions, noun: 'front session' },
+    { count: counts.messages, noun: 'message' },
+    { count: counts.notes, noun: 'note' },
+  ]
+    .filter(({ count }) => count > 0)
+    .map(({ count, noun }) => formatCount(count, noun));
 
   return (
     <>
       <Text>
-        This removes {contentText} and everything else in Covey from this device, for all of you. It
-        can’t be undone.
+        This removes everything in Covey from this device, for all of you. It can’t be undone.
       </Text>
+      {contentTexts.length > 0 && (
+        <Text weight="semibold">
+          That includes {formatList(contentTexts, contentTexts.length)}.
+        </Text>
+      )}
       <Notice
         kind={lastBackupAt === null ? 'warning' : 'info'}
         icon={Archive}

@@ -43,7 +43,7 @@ function SystemNameRow(): React.JSX.Element {
       />,
     );
 
-  return <ListRow title="Name" value={name} icon={Pencil} hasChevron onPress={openNameSheet} />;
+  return <ListRow title="Name" subtitle={name} icon={Pencil} hasChevron onPress={openNameSheet} />;
 }
 
 function MemberTermRow(): React.JSX.Element {
@@ -77,8 +77,8 @@ function MemberTermRow(): React.JSX.Element {
 
   return (
     <ListRow
-      title="We say"
-      value={memberTerm.capitalizedPlural}
+      title="Word for us"
+      subtitle={memberTerm.capitalizedPlural}
       icon={Users}
       hasChevron
       onPress={showTermMenu}

@@ -59,6 +59,18 @@ describe.each(RELAY_VARIANTS)('relay on the $storeName store', ({ startRelay }) 
       expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409]);
     });
 
+    it('answers concurrent appends to different groups independently', async () => {
+      const cursors = [0, 1, 0, 0, 1, 1, 0, 1];
+
+      const responses = await Promise.all(
+        cursors.map((after) => new TestGroup(relay.url).appendEnvelope({ after })),
+      );
+
+      expect(responses.map(({ status }) => status)).toEqual([
+        201, 410, 201, 201, 410, 410, 201, 410,
+      ]);
+    });
+
     it('answers 413 at seq 256 when the group exceeds its quota', async () => {
       await group.appendEnvelopes(255, { ciphertext: 'A'.repeat(20) });
 

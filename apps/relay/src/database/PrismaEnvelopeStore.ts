@@ -9,6 +9,7 @@ import type {
 } from '@covey/relay-server';
 import { PrismaPg } from '@prisma/adapter-pg';
 import { PrismaClient, type RelayEnvelope } from '../generated/client';
+import { type AppendBatcher, createAppendBatcher } from './appendBatcher';
 import { buildConnectionConfig } from './connectionConfig';
 import { EVENT_CHANNEL, NotificationSubscription } from './NotificationSubscription';
 
@@ -20,10 +21,14 @@ type EnvelopeColumns = Pick<RelayEnvelope, keyof Envelope>;
 type PageRow = { headSeq: bigint } & (EnvelopeColumns | { seq: null });
 
 export class PrismaEnvelopeStore implements EnvelopeStore {
+  private readonly appendBatcher: AppendBatcher;
+
   private constructor(
     private readonly prisma: PrismaClient,
     private readonly subscription: NotificationSubscription,
-  ) {}
+  ) {
+    this.appendBatcher = createAppendBatcher(prisma);
+  }
 
   static async connect(databaseUrl: string, logger: RelayLogger): Promise<PrismaEnvelopeStore> {
     const subscription = new NotificationSubscription(databaseUrl, logger);
@@ -32,15 +37,8 @@ export class PrismaEnvelopeStore implements EnvelopeStore {
     return new PrismaEnvelopeStore(new PrismaClient({ adapter }), subscription);
   }
 
-  async appendEnvelope(groupId: string, envelope: Envelope): Promise<AppendOutcome> {
-    const { seq, deviceId, nonce, ciphertext } = envelope;
-    const event: StoreEvent = { type: 'appended', groupId, seq, deviceId };
-    const [{ outcome }] = await this.prisma.$queryRaw<[{ outcome: AppendOutcome }]>`
-      SELECT append_envelope(
-        ${groupId}::uuid, ${seq}::bigint, ${deviceId}::uuid, ${nonce}, ${ciphertext},
-        ${EVENT_CHANNEL}, ${JSON.stringify(event)}
-      ) AS outcome`;
-    return outcome;
+  appendEnvelope(groupId: string, envelope: Envelope): Promise<AppendOutcome> {
+    return this.appendBatcher.load({ groupId, ...envelope });
   }
 
   async readPage(groupId: string, after: number, limits: PageLimits): Promise<EnvelopePage> {

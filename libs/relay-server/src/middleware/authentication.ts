@@ -6,21 +6,21 @@ import { getBodyBytes } from './requestBody';
 export type GroupRequestHandler = RequestHandler<{ groupId: string }>;
 
 export function authenticateByHeaders(getNow: () => Date): GroupRequestHandler {
-  return (request, _response, next) => {
+  return async (request, _response, next) => {
     const { method, originalUrl: path, params, headers } = request;
     const credentials = selectCredentials(headers, SIGNATURE_HEADER_NAMES);
     const body = getBodyBytes(request);
-    verifySignedRequest({ groupId: params.groupId, method, path, body, credentials }, getNow());
+    await verifySignedRequest({ ...params, method, path, body, credentials }, getNow());
     next();
   };
 }
 
 export function authenticateByQuery(getNow: () => Date): GroupRequestHandler {
-  return (request, _response, next) => {
+  return async (request, _response, next) => {
     const { method, path, params, query } = request;
     const credentials = selectCredentials(query, SIGNATURE_QUERY_NAMES);
     const body = getBodyBytes(request);
-    verifySignedRequest({ groupId: params.groupId, method, path, body, credentials }, getNow());
+    await verifySignedRequest({ ...params, method, path, body, credentials }, getNow());
     next();
   };
 }

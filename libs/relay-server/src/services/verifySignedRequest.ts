@@ -1,4 +1,5 @@
 import { createPublicKey, type KeyObject, verify } from 'node:crypto';
+import { promisify } from 'node:util';
 import { buildSignedString, formatGroupId, MAX_TIMESTAMP_SKEW_MS } from '@covey/relay-protocol';
 import { z } from 'zod';
 import { parseRequestInput, RequestError } from '../RequestError';
@@ -6,6 +7,9 @@ import { hashBytes } from './hashBytes';
 
 const PUBLIC_KEY_BYTE_LENGTH = 32;
 const SIGNATURE_BYTE_LENGTH = 64;
+
+/** The callback form runs on the thread pool. */
+const verifySignature = promisify(verify);
 
 const credentialsSchema = z.object({
   publicKey: createBytesSchema(PUBLIC_KEY_BYTE_LENGTH),
@@ -24,18 +28,20 @@ export interface SignedRequest {
   credentials: unknown;
 }
 
-/** Throws a `RequestError` unless the key that hashes to `groupId` signed the request recently. */
-export function verifySignedRequest(
+/** Rejects unless the key that hashes to `groupId` signed the request recently. */
+export async function verifySignedRequest(
   { groupId, method, path, body, credentials }: SignedRequest,
   now: Date,
-): void {
+): Promise<void> {
   const { publicKey, timestamp, signature } = parseRequestInput(
     credentialsSchema,
     credentials,
     'invalidSignature',
   );
   const signedString = buildSignedString({ method, path, timestamp, bodyHash: hashBytes(body) });
-  if (!verify(null, Buffer.from(signedString), importPublicKey(publicKey), signature)) {
+  if (
+    !(await verifySignature(null, Buffer.from(signedString), importPublicKey(publicKey), signature))
+  ) {
     throw new RequestError('invalidSignature', 'signature does not match the request');
   }
   if (Math.abs(now.getTime() - timestamp) > MAX_TIMESTAMP_SKEW_MS) {

@@ -92,7 +92,8 @@ export class InMemoryEngine implements DatabaseEngine {
   }
 
   upsertRow(table: TableName, row: UntypedRow): void {
-    this.replaceRow(table, String(row.id), replaceLoneSurrogates(row));
+    const id = String(row.id);
+    this.replaceRow(table, id, { ...this.getTable(table).get(id), ...replaceLoneSurrogates(row) });
   }
 
   deleteRow(table: TableName, id: string): void {

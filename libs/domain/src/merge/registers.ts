@@ -17,6 +17,8 @@ export type Registers = Map<string, Register>;
 
 const KEY_SEPARATOR = '/';
 
+const UNMERGED_FIELDS = ['id', 'hlc', 'fieldHlcs'];
+
 const SET_FIELDS = new Set([
   'assignedMemberIds',
   'customFields',
@@ -34,7 +36,8 @@ function getElementKey(element: string | CustomFieldValue | Reaction): string {
 /** Splits field values into registers that all carry `hlc`. Undefined values are skipped. */
 export function createRegisters(values: object, hlc: string): Registers {
   const registers: Registers = new Map();
-  for (const [field, value] of Object.entries(values) as [string, unknown][]) {
+  for (const field in values) {
+    const value = (values as Record<string, unknown>)[field];
     if (value === undefined) continue;
     if (!SET_FIELDS.has(field)) {
       registers.set(field, { field, value, hlc, elementIndex: 0 });
@@ -49,16 +52,16 @@ export function createRegisters(values: object, hlc: string): Registers {
 }
 
 export function readRegisters(record: RecordOf<RecordType>): Registers {
-  const { id, hlc: recordHlc, fieldHlcs, ...values } = record;
-  const registers = createRegisters(values, recordHlc);
-  for (const [key, hlc] of Object.entries(fieldHlcs)) {
+  const registers = createRegisters(record, record.hlc);
+  for (const field of UNMERGED_FIELDS) registers.delete(field);
+  for (const [key, hlc] of Object.entries(record.fieldHlcs)) {
     const register = registers.get(key);
     if (register !== undefined) {
       register.hlc = hlc;
       continue;
     }
     const [field = ''] = key.split(KEY_SEPARATOR, 1);
-    if (SET_FIELDS.has(field) && field in values) {
+    if (SET_FIELDS.has(field) && field in record) {
       registers.set(key, { field, value: undefined, hlc, elementIndex: 0 });
     }
   }

@@ -53,6 +53,14 @@ function defineContractTests(createEngine) {
     ).toEqual([{ lastCursor: 1 }]);
   });
 
+  it('keeps the columns that an update omits', () => {
+    database.runTransaction(() => database.updateColumns('SyncState', 'a', { lastSyncedAt: null }));
+
+    expect(database.getRecord('SyncState', 'a')).toEqual(
+      buildRow('a', { lastCursor: 3, relayUrl: 'north' }),
+    );
+  });
+
   it('clears a column when an upsert writes null', () => {
     insertRows(buildRow('a', { lastSyncedAt: null }));
 

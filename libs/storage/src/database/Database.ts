@@ -43,6 +43,16 @@ export class Database {
     this.engine.upsertRow(table, row);
   }
 
+  /** Writes some columns of a row that exists. Each column written has a cost on Realm. */
+  updateColumns<Table extends TableName>(
+    table: Table,
+    id: string,
+    columns: Partial<Row<Table>>,
+  ): void {
+    this.markChanged(table);
+    this.engine.upsertRow(table, { ...columns, id });
+  }
+
   deleteRecord(table: TableName, id: string): void {
     this.markChanged(table);
     this.engine.deleteRow(table, id);

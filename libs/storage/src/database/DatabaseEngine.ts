@@ -15,6 +15,7 @@ export interface DatabaseEngine {
   getRow(table: TableName, id: string, columns: readonly string[]): UntypedRow | null;
   findRows(table: TableName, query: EngineQuery): UntypedRow[];
   countRows(table: TableName, conditions: Condition[]): number;
+  /** A new row needs every column. An existing row keeps the columns that `row` omits. */
   upsertRow(table: TableName, row: UntypedRow): void;
   /** Does nothing if no row has `id`. */
   deleteRow(table: TableName, id: string): void;

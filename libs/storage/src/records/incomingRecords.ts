@@ -2,6 +2,7 @@ import { findConflictCopy, mergeRecord, type Note, type TypedRecord } from '@cov
 import isEqual from 'fast-deep-equal';
 import { enqueueTarget, removeOutboxEntry } from '../outbox/outboxEntries';
 import type { RecordChange, RecordStore } from './RecordStore';
+import { encodeChangedColumns } from './rowCodec';
 
 /** Merges in memory. A note body that the merge discards is saved as a new note. */
 function mergeWithStored(store: RecordStore, { type, record }: TypedRecord): RecordChange {
@@ -26,7 +27,11 @@ export function mergeLocalRecord(store: RecordStore, incoming: TypedRecord): voi
 export function mergePulledRecord(store: RecordStore, pulled: TypedRecord): void {
   store.runTransaction(() => {
     const { type, previous, current } = mergeWithStored(store, pulled);
-    if (!isEqual(previous, current)) store.saveLocally(type, current);
+    if (previous === null) {
+      store.saveLocally(type, current);
+    } else if (!isEqual(previous, current)) {
+      store.database.updateColumns(type, current.id, encodeChangedColumns(type, previous, current));
+    }
     if (isEqual(current, pulled.record)) removeOutboxEntry(store.database, type, current.id);
     else enqueueTarget(store.database, type, current.id);
   });

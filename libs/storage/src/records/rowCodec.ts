@@ -5,6 +5,7 @@ import {
   type RecordOf,
   type RecordType,
 } from '@covey/domain';
+import isEqual from 'fast-deep-equal';
 import { TABLES, type ColumnName, type ColumnType, type Row } from '../database';
 import { COLUMN_DERIVERS } from './derivedColumns';
 
@@ -29,19 +30,40 @@ function convertFields(
   type: RecordType,
   source: object,
   convertValue: typeof encodeValue,
+  columns: readonly string[] = FIELD_COLUMNS[type],
 ): Record<string, unknown> {
   const columnTypes: Record<string, ColumnType> = TABLES[type].columns;
   const target: Record<string, unknown> = {};
-  for (const column of FIELD_COLUMNS[type]) {
+  for (const column of columns) {
     target[column] = convertValue(Reflect.get(source, column), columnTypes[column]);
   }
   return target;
 }
 
-export function encodeRow<Type extends RecordType>(type: Type, record: RecordOf<Type>): Row<Type> {
-  const row = convertFields(type, record, encodeValue);
+function encodeColumns<Type extends RecordType>(
+  type: Type,
+  record: RecordOf<Type>,
+  fieldColumns: readonly string[],
+): object {
+  const row = convertFields(type, record, encodeValue, fieldColumns);
   row.isRestorable = record.deleted && !isPurged(type, record);
-  return Object.assign(row, COLUMN_DERIVERS[type](record)) as unknown as Row<Type>;
+  return Object.assign(row, COLUMN_DERIVERS[type](record));
+}
+
+export function encodeRow<Type extends RecordType>(type: Type, record: RecordOf<Type>): Row<Type> {
+  return encodeColumns(type, record, FIELD_COLUMNS[type]) as Row<Type>;
+}
+
+/** Returns the derived columns of `current`, and its field columns that differ from `previous`. */
+export function encodeChangedColumns<Type extends RecordType>(
+  type: Type,
+  previous: RecordOf<Type>,
+  current: RecordOf<Type>,
+): Partial<Row<Type>> {
+  const changedColumns = FIELD_COLUMNS[type].filter(
+    (column) => !isEqual(Reflect.get(previous, column), Reflect.get(current, column)),
+  );
+  return encodeColumns(type, current, changedColumns);
 }
 
 export function decodeRow<Type extends RecordType>(type: Type, row: object): RecordOf<Type> {

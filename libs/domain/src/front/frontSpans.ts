@@ -1,3 +1,4 @@
+import type { FrontSession } from '../records';
 import { addLocalDays, parseLocalDate } from '../time';
 
 /** Epoch milliseconds. `start` is inclusive and `end` is exclusive. */
@@ -16,6 +17,15 @@ export interface FrontSpan {
 
 /** A span that has an end and a positive duration. */
 export type ClippedSpan = FrontSpan & TimeRange;
+
+export function getSessionSpan({ memberId, start, end, isCofront }: FrontSession): FrontSpan {
+  return {
+    memberId,
+    start: Date.parse(start),
+    end: end === null ? null : Date.parse(end),
+    isCofront,
+  };
+}
 
 /** Returns the range that covers the local dates from `firstDate` to `lastDate`, both included. */
 export function getLocalDatesRange(firstDate: string, lastDate: string = firstDate): TimeRange {

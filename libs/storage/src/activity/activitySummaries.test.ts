@@ -19,7 +19,7 @@ import { switchFront } from '../front';
 import type { RecordStore } from '../records';
 import { setFeatureEnabled } from '../system';
 import { getActivitySummary } from './activitySummaries';
-import { getMissedMessageBounds } from './channelActivity';
+import { getMissedMessage } from './channelActivity';
 
 let store: RecordStore;
 
@@ -58,10 +58,10 @@ it('finds the first and the last missed message', () => {
     insertMessageAt(time),
   );
 
-  expect(getMissedMessageBounds(store, DEFAULT_CHANNEL_ID, ATLAS_ID, getSummary().period)).toEqual({
-    firstMessage: messages[1],
-    lastMessage: messages[3],
-  });
+  const { period } = getSummary();
+
+  expect(getMissedMessage(store, DEFAULT_CHANNEL_ID, period, 'first')).toEqual(messages[1]);
+  expect(getMissedMessage(store, DEFAULT_CHANNEL_ID, period, 'last')).toEqual(messages[3]);
 });
 
 it('includes only the channels that the member belongs to', () => {

@@ -2,6 +2,7 @@ import {
   buildActivityNote,
   compareStrings,
   getAwayPeriod,
+  getSessionSpan,
   hasMissedActivity,
   isActivitySummaryUnread,
   listDistinctMemberIds,
@@ -12,8 +13,14 @@ import {
   type TruncatedList,
 } from '@covey/domain';
 import type { Where } from '../database';
-import { listFrontSpans, listLatestMemberSpans, listOpenSessions } from '../front';
+import {
+  listFrontSpans,
+  listLatestMemberSpans,
+  listOpenSessions,
+  listRecentSessions,
+} from '../front';
 import { listOpenPollIds } from '../polls';
+import { findPage } from '../queries';
 import { OPEN_SESSION_END, type RecordReader, type RecordStore } from '../records';
 import { getSystem } from '../system';
 import { listChannelActivity } from './channelActivity';
@@ -26,22 +33,31 @@ const MAX_OTHER_NOTE_COUNT = 5;
 const MAX_POLL_COUNT = 5;
 const MAX_SLEEP_LOG_COUNT = 3;
 
+/** The newest sessions overall are cheaper to find than a member's, and usually hold the last stay. */
 function getMemberAwayPeriod(reader: RecordReader, member: Member): AwayPeriod {
-  return getAwayPeriod(member, listLatestMemberSpans(reader, member.id));
+  const recentSpans = [...listOpenSessions(reader), ...listRecentSessions(reader)]
+    .filter(({ memberId }) => memberId === member.id)
+    .map(getSessionSpan);
+  const period = getAwayPeriod(member, recentSpans);
+  if (period.hasFrontedBefore) return period;
+  return getAwayPeriod(member, [...recentSpans, ...listLatestMemberSpans(reader, member.id)]);
+}
+
+/** Returns the start of `period` or, if it holds too many sessions, of the newest ones. */
+function findFrontSpansStart(reader: RecordReader, period: AwayPeriod): number {
+  const sessionCount = reader.countRecords('FrontSession', { start: buildPeriodCondition(period) });
+  if (sessionCount <= MAX_SESSION_COUNT) return period.start;
+  const request = { cursor: period.end, limit: MAX_SESSION_COUNT };
+  return (
+    findPage(reader, 'FrontSession', { timeColumn: 'start' }, request).nextCursor ?? period.start
+  );
 }
 
 function summarizeFront(
   reader: RecordReader,
   period: AwayPeriod,
 ): Pick<ActivitySummary, 'frontSpans' | 'frontSpansStart'> {
-  const { totalCount, records } = findLatestInPeriod(
-    reader,
-    'FrontSession',
-    { timeColumn: 'start', limit: MAX_SESSION_COUNT },
-    period,
-  );
-  const earliestSession = totalCount > records.length ? records.at(-1) : undefined;
-  const start = earliestSession === undefined ? period.start : Date.parse(earliestSession.start);
+  const start = findFrontSpansStart(reader, period);
   const end = period.end ?? OPEN_SESSION_END;
   // A first session can be dated before its member's record was created.
   const spans = end > start ? listFrontSpans(reader, { start, end }) : [];

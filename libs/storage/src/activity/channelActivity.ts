@@ -11,9 +11,30 @@ import { findPage } from '../queries';
 import type { RecordReader } from '../records';
 import { buildPeriodCondition } from './periodQueries';
 
+/** Up to this count, reading the messages is faster than scanning the table once per channel. */
+const MAX_READ_MESSAGE_COUNT = 500;
+
+function countMessagesPerChannel(
+  reader: RecordReader,
+  channelIds: string[],
+  period: AwayPeriod,
+): number[] {
+  const createdAt = buildPeriodCondition(period);
+  const messages = reader.findRows('Message', {
+    where: { createdAt },
+    select: ['channelId'],
+    limit: MAX_READ_MESSAGE_COUNT,
+  });
+  return channelIds.map((channelId) =>
+    messages.length < MAX_READ_MESSAGE_COUNT
+      ? messages.filter((message) => message.channelId === channelId).length
+      : reader.countRecords('Message', { createdAt, channelId }),
+  );
+}
+
 /**
- * Counts the messages that others sent during `period`, per channel of the member, busiest first.
- * Anyone can open a summary from a profile, so a channel must also be visible to who is fronting.
+ * Counts the messages of `period` in each channel of the member, busiest first. Anyone can open a
+ * summary from a profile, so a channel must also be visible to who is fronting.
  */
 export function listChannelActivity(
   reader: RecordReader,
@@ -21,20 +42,15 @@ export function listChannelActivity(
   period: AwayPeriod,
 ): ChannelActivity[] {
   const fronterIds = listFronterIds(reader);
-  return reader
+  const channels = reader
     .findRecords('Channel')
     .filter(
       (channel) => isChannelMember(channel, memberId) && isChannelVisible(channel, fronterIds),
-    )
-    .map(({ id, name }) => ({
-      id,
-      name,
-      messageCount: reader.countRecords('Message', {
-        createdAt: buildPeriodCondition(period),
-        channelId: id,
-        authorMemberId: { not: memberId },
-      }),
-    }))
+    );
+  const channelIds = channels.map(({ id }) => id);
+  const messageCounts = countMessagesPerChannel(reader, channelIds, period);
+  return channels
+    .map(({ id, name }, index) => ({ id, name, messageCount: messageCounts[index] ?? 0 }))
     .filter(({ messageCount }) => messageCount > 0)
     .sort(
       (first, second) =>
@@ -42,19 +58,15 @@ export function listChannelActivity(
     );
 }
 
-/** Returns the first and the last of the messages that `listChannelActivity` counted in a channel. */
-export function getMissedMessageBounds(
+/** Returns the first or last message of `period` in a channel that `listChannelActivity` lists. */
+export function getMissedMessage(
   reader: RecordReader,
   channelId: string,
-  memberId: string,
   period: AwayPeriod,
-): { firstMessage: Message | undefined; lastMessage: Message | undefined } {
-  const where = { channelId, authorMemberId: { not: memberId } };
-  const findMessage = (direction: 'asc' | 'desc', cursor: number | null): Message | undefined =>
-    findPage(reader, 'Message', { timeColumn: 'createdAt', where, direction }, { cursor, limit: 1 })
-      .records[0];
-  return {
-    firstMessage: findMessage('asc', period.start - 1),
-    lastMessage: findMessage('desc', period.end),
-  };
+  position: 'first' | 'last',
+): Message | null {
+  const direction = position === 'first' ? 'asc' : 'desc';
+  const cursor = position === 'first' ? period.start - 1 : period.end;
+  const query = { timeColumn: 'createdAt', where: { channelId }, direction } as const;
+  return findPage(reader, 'Message', query, { cursor, limit: 1 }).records[0] ?? null;
 }

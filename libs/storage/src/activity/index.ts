@@ -1,3 +1,3 @@
 export * from './activitySummaries';
-export { getMissedMessageBounds } from './channelActivity';
+export { getMissedMessage } from './channelActivity';
 export { getLastMissedCompletion } from './habitActivity';

@@ -7,7 +7,7 @@ import {
 import { findPage } from '../queries';
 import { INCLUDE_DELETED, type RecordReader } from '../records';
 
-const RECENT_SESSION_COUNT = 60;
+const RECENT_SESSION_COUNT = 40;
 
 export function getFrontSession(reader: RecordReader, sessionId: string): FrontSession | null {
   return reader.getRecord('FrontSession', sessionId);
@@ -29,32 +29,27 @@ export function canMemberFront(reader: RecordReader, memberId: string): boolean 
   return member !== null && !member.deleted && !member.archived;
 }
 
+/** Returns the sessions that started last, newest first. */
+export function listRecentSessions(reader: RecordReader): FrontSession[] {
+  const request = { cursor: null, limit: RECENT_SESSION_COUNT };
+  return findPage(reader, 'FrontSession', { timeColumn: 'start' }, request).records;
+}
+
 /**
  * Returns the current fronters, then those who left most recently and can still front. It reads
  * only the newest sessions, so it can return fewer than `limit` ids. Custom fronts are included.
  */
 export function listRecentFronterIds(reader: RecordReader, limit: number): string[] {
-  const request = { cursor: null, limit: RECENT_SESSION_COUNT };
-  const { records } = findPage(reader, 'FrontSession', { timeColumn: 'start' }, request);
-  records.sort((first, second) => compareStrings(second.end ?? '', first.end ?? ''));
+  const sessions = listRecentSessions(reader).sort((first, second) =>
+    compareStrings(second.end ?? '', first.end ?? ''),
+  );
 
   const memberIds = new Set(listFronterIds(reader).slice(0, limit));
-  for (const memberId of listDistinctMemberIds(records)) {
+  for (const memberId of listDistinctMemberIds(sessions)) {
     if (memberIds.size >= limit) break;
     if (canMemberFront(reader, memberId)) memberIds.add(memberId);
   }
   return [...memberIds];
-}
-
-/** Returns when the member last left the front or, while they front, when their session started. */
-export function getLastFrontedAt(reader: RecordReader, memberId: string): string | null {
-  const [session] = reader.findRows('FrontSession', {
-    where: { memberId },
-    orderBy: { effectiveEnd: 'desc' },
-    select: ['start', 'end'],
-    limit: 1,
-  });
-  return session === undefined ? null : new Date(session.end ?? session.start).toISOString();
 }
 
 function findLatestSession(reader: RecordReader, timeColumn: 'start' | 'end'): FrontSession | null {

@@ -1,5 +1,6 @@
 export * from './frontComments';
 export * from './fronterQueries';
+export { getLastFrontedAt, listLatestMemberSpans } from './memberSessionQueries';
 export * from './quickSwitchQueries';
 export { reconcileOpenSessions, runUndoableWithReconciliation } from './reconcileOpenSessions';
 export * from './sessionCommands';

@@ -1,3 +1,4 @@
+import { InMemoryEngine } from '@covey/dev/fakes/InMemoryEngine';
 import { getRecordFields, ValidationError, type FrontSession } from '@covey/domain';
 import {
   ATLAS_ID,
@@ -5,7 +6,7 @@ import {
   CASS_ID,
   createFrontTestStore,
 } from '@covey/test/front/createFrontTestStore';
-import { TestClock } from '@covey/test/storage/createTestStore';
+import { setTestEngineFactory, TestClock } from '@covey/test/storage/createTestStore';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { subMinutes } from 'date-fns/subMinutes';
 import fc from 'fast-check';
@@ -13,6 +14,9 @@ import { deleteRecord, type RecordStore } from '../records';
 import { reconcileOpenSessions, runUndoableWithReconciliation } from './reconcileOpenSessions';
 import { addFrontSession, restoreFrontSession, updateFrontSession } from './sessionCommands';
 import { clearFront, endMemberFront, switchFront } from './switchCommands';
+
+// The rules do not depend on the engine, and thousands of commits take minutes on Realm.
+beforeEach(() => setTestEngineFactory(() => new InMemoryEngine()));
 
 const stepArbitrary = fc.record({
   command: fc.oneof(
@@ -77,40 +81,30 @@ function runSteps(steps: Step[], checkStore: (store: RecordStore) => void) {
     }
     checkStore(store);
   }
-  store.database.close();
 }
 
 const stepsArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 25 });
-const TIMEOUT_MS = 120_000;
 
-it(
-  'leaves reconciliation nothing to do after any sequence of local commands',
-  () => {
-    fc.assert(
-      fc.property(stepsArbitrary, (steps) =>
-        runSteps(steps, (store) => {
-          expect(store.recordChanges(() => reconcileOpenSessions(store))).toEqual([]);
-        }),
-      ),
-    );
-  },
-  TIMEOUT_MS,
-);
+it('leaves reconciliation nothing to do after any sequence of local commands', () => {
+  fc.assert(
+    fc.property(stepsArbitrary, (steps) =>
+      runSteps(steps, (store) => {
+        expect(store.recordChanges(() => reconcileOpenSessions(store))).toEqual([]);
+      }),
+    ),
+  );
+});
 
-it(
-  'never stores a session that ends at or before its start',
-  () => {
-    fc.assert(
-      fc.property(stepsArbitrary, (steps) =>
-        runSteps(
-          steps.filter(({ command }) => command !== 'undo'),
-          (store) => {
-            const sessions = store.findRecords('FrontSession');
-            expect(sessions.filter(({ start, end }) => end !== null && end <= start)).toEqual([]);
-          },
-        ),
+it('never stores a session that ends at or before its start', () => {
+  fc.assert(
+    fc.property(stepsArbitrary, (steps) =>
+      runSteps(
+        steps.filter(({ command }) => command !== 'undo'),
+        (store) => {
+          const sessions = store.findRecords('FrontSession');
+          expect(sessions.filter(({ start, end }) => end !== null && end <= start)).toEqual([]);
+        },
       ),
-    );
-  },
-  TIMEOUT_MS,
-);
+    ),
+  );
+});

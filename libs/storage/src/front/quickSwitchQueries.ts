@@ -2,21 +2,28 @@ import { NOT_SURE_MEMBER_ID } from '@covey/domain';
 import type { RecordReader } from '../records';
 import { canMemberFront, listFronterIds, listRecentFronterIds } from './fronterQueries';
 
-/** Returns up to `limit` ids of those not fronting: recent fronters, other members, then "Not sure". */
-export function listQuickSwitchIds(reader: RecordReader, limit: number): string[] {
-  const fronterIds = listFronterIds(reader);
-  const candidateCount = fronterIds.length + limit;
-  const otherIds = reader
+function listOldestMemberIds(reader: RecordReader, limit: number): string[] {
+  return reader
     .findRows('Member', {
       where: { archived: false, isCustomFront: false },
       orderBy: { createdAt: 'asc', name: 'asc' },
       select: ['id'],
-      limit: candidateCount,
+      limit,
     })
     .map(({ id }) => id);
-  const memberIds = [
-    ...new Set([...listRecentFronterIds(reader, candidateCount), ...otherIds]),
-  ].filter((id) => id !== NOT_SURE_MEMBER_ID && !fronterIds.includes(id));
+}
+
+/** Returns up to `limit` ids of those not fronting: recent fronters, other members, then "Not sure". */
+export function listQuickSwitchIds(reader: RecordReader, limit: number): string[] {
+  const fronterIds = listFronterIds(reader);
+  const candidateCount = fronterIds.length + limit;
+  const recentIds = listRecentFronterIds(reader, candidateCount);
+  const otherIds =
+    recentIds.length < candidateCount ? listOldestMemberIds(reader, candidateCount) : [];
+  const memberIds = [...new Set([...recentIds, ...otherIds])].filter(
+    (id) => id !== NOT_SURE_MEMBER_ID && !fronterIds.includes(id),
+  );
+
   const offersNotSure =
     canMemberFront(reader, NOT_SURE_MEMBER_ID) && !fronterIds.includes(NOT_SURE_MEMBER_ID);
   return offersNotSure

@@ -5,9 +5,10 @@ import {
   type FrontSpan,
   type TimelineDay,
 } from '@covey/domain';
+import type { Where } from '../database';
 import { findPage, type Page, type PageRequest } from '../queries';
 import type { RecordReader } from '../records';
-import { countFrontComments } from './frontComments';
+import { buildMemberSessionFilter } from './memberSessionQueries';
 
 export interface TimelineSession extends FrontSpan {
   id: string;
@@ -47,13 +48,17 @@ function buildDayItems(
   // The whole system's timeline shows the open sessions above today.
   const hidesOpenSessions = memberId === undefined && day.date === today;
   const sessions = day.spans.filter(({ end }) => end !== null || !hidesOpenSessions);
+  const comments = reader.findRows('FrontComment', {
+    where: { sessionId: { in: sessions.map(({ id }) => id) } },
+    select: ['sessionId'],
+  });
   const sessionItems = sessions.map((session, index): TimelineItem => ({
     type: 'session',
     id: `${day.date}/${session.id}`,
     isLastOfDay: index === sessions.length - 1,
     date: day.date,
     session,
-    commentCount: countFrontComments(reader, session.id),
+    commentCount: comments.filter(({ sessionId }) => sessionId === session.id).length,
   }));
   return [
     { ...day, type: 'day', id: day.date, isLastOfDay: sessions.length === 0 },
@@ -65,14 +70,9 @@ function buildDayItems(
 function findWindowStart(
   reader: RecordReader,
   request: PageRequest,
-  memberId?: string,
+  where: Where<'FrontSession'>,
 ): number | null {
-  const { nextCursor } = findPage(
-    reader,
-    'FrontSession',
-    { timeColumn: 'start', where: { memberId } },
-    request,
-  );
+  const { nextCursor } = findPage(reader, 'FrontSession', { timeColumn: 'start', where }, request);
   return nextCursor === null ? null : getLocalDatesRange(getLocalDate(nextCursor)).start;
 }
 
@@ -88,12 +88,13 @@ export function listTimelineItems(
   const { memberId, today, lastDate } = filter;
   const firstCursor = lastDate === undefined ? null : getLocalDatesRange(lastDate).end;
   const cursor = request.cursor ?? firstCursor;
-  const windowStart = findWindowStart(reader, { ...request, cursor }, memberId);
+  const memberFilter = memberId === undefined ? {} : buildMemberSessionFilter(reader, memberId);
+  const windowStart = findWindowStart(reader, { ...request, cursor }, memberFilter);
   const sessions = reader.findRows('FrontSession', {
     where: {
-      memberId,
       effectiveEnd: { gte: windowStart ?? undefined },
       start: { lt: cursor ?? undefined },
+      ...memberFilter,
     },
     orderBy: { start: 'desc', isCofront: 'asc', id: 'asc' },
     select: ['id', 'memberId', 'start', 'end', 'isCofront', 'note'],

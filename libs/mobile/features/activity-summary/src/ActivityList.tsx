@@ -35,9 +35,7 @@ export function ActivityList({ summary }: { summary: ActivitySummary }): React.J
     ];
   };
   const rows = [
-    ...channels.map((channel) => (
-      <ChannelRow key={channel.id} channel={channel} summary={summary} />
-    )),
+    ...channels.map((channel) => <ChannelRow key={channel.id} channel={channel} period={period} />),
     ...otherNotes.records.map((note) => <NoteRow key={note.id} note={note} />),
     ...renderRemainder('note', otherNotes),
     ...openPolls.records.map((poll) => <PollRow key={poll.id} poll={poll} />),

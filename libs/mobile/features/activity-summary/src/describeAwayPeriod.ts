@@ -1,25 +1,24 @@
-import { getLocalDate, type AwayPeriod } from '@covey/domain';
+import type { AwayPeriod } from '@covey/domain';
 import { formatCount, formatDuration, type DateFormatter } from '@covey/mobile/core';
 import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-function describeLength(start: number, end: number): string {
-  const dayCount = differenceInCalendarDays(end, start);
-  return dayCount >= daysInWeek ? formatCount(dayCount, 'day') : formatDuration(end - start);
-}
-
-/** "Today, 8:10 to 13:52 · 5 h 42 min" */
+/** "Today, 8:10 to 13:52 · 5 h 42 min" or, for a week or more, "12 Nov 2026 to 8 Jan 2027 · 57 days". */
 export function describeAwayPeriod(
   { start, end, hasFrontedBefore }: AwayPeriod,
   now: Date,
-  { formatTime, formatDayAndTime }: DateFormatter,
+  { formatDate, formatTime, formatDayAndTime }: DateFormatter,
 ): string {
-  if (!hasFrontedBefore)
+  if (!hasFrontedBefore) {
     return end === null ? 'No time in front recorded yet' : 'Before your first recorded front';
+  }
 
-  const startText = formatDayAndTime(start, now);
-  if (end === null) return `${startText} to now · ${describeLength(start, now.getTime())}`;
-  const endText =
-    getLocalDate(start) === getLocalDate(end) ? formatTime(end) : formatDayAndTime(end, now);
-  return `${startText} to ${endText} · ${describeLength(start, end)}`;
+  const endTime = end ?? now.getTime();
+  const dayCount = differenceInCalendarDays(endTime, start);
+  const isLong = dayCount >= daysInWeek;
+  const formatBound = (time: number): string =>
+    isLong ? formatDate(time, 'medium') : formatDayAndTime(time, now);
+  const returnText = dayCount === 0 ? formatTime(endTime) : formatBound(endTime);
+  const lengthText = isLong ? formatCount(dayCount, 'day') : formatDuration(endTime - start);
+  return `${formatBound(start)} to ${end === null ? 'now' : returnText} · ${lengthText}`;
 }

@@ -9,10 +9,10 @@ import {
 } from '@covey/mobile/ui';
 import { getLastSwitchAt } from '@covey/storage';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Patterns } from './patterns/Patterns';
 import { SwitchSheet } from './switch/SwitchSheet';
@@ -55,10 +55,10 @@ export function FrontScreen(): React.JSX.Element {
       titleActions={
         <>
           {hasSessions && (
-            <IconButton icon={CalendarSearch} label="Go to a date" onPress={pickLastDate} />
+            <IconButton icon={CalendarDays} label="Go to a date" onPress={pickLastDate} />
           )}
           <IconButton
-            icon={CalendarPlus}
+            icon={Plus}
             label="Add a past session"
             onPress={() => navigation.navigate('FrontSessionForm')}
           />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 const LABEL_WIDTH = 56;
 /** A tick beyond this fraction would collide with the end label. */
-const MAX_TICK_FRACTION = 0.8;
+const MAX_TICK_FRACTION = 0.82;
 
 function AxisLabel(textProps: TextProps): React.JSX.Element {
   return <Text variant="label" tone="textSecondary" maxFontSizeMultiplier={1.2} {...textProps} />;

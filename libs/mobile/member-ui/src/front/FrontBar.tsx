@@ -11,6 +11,8 @@ import { View, type ViewStyle } from 'react-native';
 import { useMembers } from '../useMember';
 
 const MAX_DESCRIBED_MEMBER_COUNT = 8;
+const MAX_REGULAR_LANE_COUNT = 4;
+const COMPACT_LANE_HEIGHT = 3;
 const MIN_SEGMENT_WIDTH = 5;
 const SEGMENT_INSET = 1;
 const SEGMENT_RADIUS = 5;
@@ -18,7 +20,7 @@ const SEGMENT_RADIUS = 5;
 export interface FrontBarProps {
   spans: readonly FrontSpan[];
   range: TimeRange;
-  /** The height of the main lane. Co-front lanes are half as high. */
+  /** The height of the main lane. Co-front lanes are at most half as high. */
   height: number;
 }
 
@@ -37,6 +39,8 @@ export function FrontBar({ spans, range, height }: FrontBarProps): React.JSX.Ele
   const styles = useStyles();
   const theme = useTheme();
   const now = useNow();
+  const lanes = assignFrontLanes(spans, range, now);
+  const cofrontHeight = lanes.length > MAX_REGULAR_LANE_COUNT ? COMPACT_LANE_HEIGHT : height / 2;
   const durations = listFrontDurations(spans, range, now);
   const members = useMembers(durations.map(({ memberId }) => memberId));
   const membersById = new Map(members.map((member) => [member.id, member]));
@@ -52,10 +56,10 @@ export function FrontBar({ spans, range, height }: FrontBarProps): React.JSX.Ele
       aria-label={`Who was out: ${formatList(descriptions, MAX_DESCRIBED_MEMBER_COUNT) || 'nobody'}`}
       style={styles.bar}
     >
-      {assignFrontLanes(spans, range, now).map((segments, laneIndex) => (
+      {lanes.map((segments, laneIndex) => (
         <View
           key={laneIndex}
-          style={laneIndex === 0 ? [styles.track, { height }] : { height: height / 2 }}
+          style={laneIndex === 0 ? [styles.track, { height }] : { height: cofrontHeight }}
         >
           {segments.map((segment, index) => {
             const { solid } = getColorTones(membersById.get(segment.memberId)?.color, theme);
@@ -72,7 +76,7 @@ export function FrontBar({ spans, range, height }: FrontBarProps): React.JSX.Ele
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  bar: { gap: 3 },
+  bar: { gap: 2 },
   track: { borderRadius: radius.small, backgroundColor: colors.pressed },
   segment: {
     position: 'absolute',

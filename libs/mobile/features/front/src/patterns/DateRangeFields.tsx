@@ -66,4 +66,4 @@ export function DateRangeFields({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({ row: { paddingTop: spacing.xs, paddingBottom: spacing.sm } });

@@ -27,6 +27,7 @@ export function RangeListScreen<Item extends { id: string }>({
         <NoPatternsState />
       ) : (
         <VirtualList
+          tabIndex={0}
           data={items}
           ListHeaderComponent={<SectionHeading title={[...dateTexts].join(' to ')} />}
           renderItem={({ item, index }) => (

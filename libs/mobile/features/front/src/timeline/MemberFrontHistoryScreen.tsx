@@ -2,8 +2,8 @@ import { useLiveQuery, type ScreenProps } from '@covey/mobile/core';
 import { MemberFrontStatistics, MemberHeading, useMember } from '@covey/mobile/member-ui';
 import { EmptyState, IconButton, Screen, Stack } from '@covey/mobile/ui';
 import { getLastFrontedAt } from '@covey/storage';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
 import { Timeline } from './Timeline';
 
 export function MemberFrontHistoryScreen({
@@ -14,7 +14,7 @@ export function MemberFrontHistoryScreen({
   const member = useMember(memberId);
   const hasFronted = useLiveQuery(getLastFrontedAt, memberId) !== null;
   const addAction = {
-    icon: CalendarPlus,
+    icon: Plus,
     label: 'Add a past session',
     onPress: () => navigation.navigate('FrontSessionForm', { memberId }),
   };

@@ -2,7 +2,7 @@ import { getLocalDatesRange } from '@covey/domain';
 import { useDateFormatter, useLiveQuery } from '@covey/mobile/core';
 import { Notice, spacing } from '@covey/mobile/ui';
 import { listFrontSpans } from '@covey/storage';
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { StyleSheet, View } from 'react-native';
 
 interface PastDateNoticeProps {
@@ -17,7 +17,7 @@ export function PastDateNotice({ date, onReturn }: PastDateNoticeProps): React.J
   return (
     <View style={styles.notice}>
       <Notice
-        icon={CalendarSearch}
+        icon={CalendarDays}
         message={
           hasSessions ? `Showing ${dateText} and earlier.` : `Nothing was recorded on ${dateText}.`
         }

@@ -138,7 +138,7 @@ const styles = StyleSheet.create({
   },
   afterControl: { paddingLeft: 2 },
   disabled: { opacity: 0.5 },
-  value: { maxWidth: '50%' },
+  value: { maxWidth: '40%' },
   leadingControl: { paddingLeft: spacing.xs },
   trailingControl: { paddingRight: spacing.lg },
 });

@@ -24,7 +24,7 @@ describe('buildSearchExcerpt', () => {
   });
 
   it('keeps context in a script without spaces', () => {
-    expect(buildSearchExcerpt(`${'あ'.repeat(50)}桜`, ['桜'])).toBe(`…${'あ'.repeat(32)}桜`);
+    expect(buildSearchExcerpt(`${'あ'.repeat(80)}桜`, ['桜'])).toBe(`…${'あ'.repeat(32)}桜`);
   });
 
   it('ends a long line between code points', () => {

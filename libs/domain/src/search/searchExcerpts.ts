@@ -1,3 +1,5 @@
+import { MAX_NAME_LENGTH } from '../records';
+import { countCharacters } from '../validation';
 import { countMatchingTerms, splitSearchMatches } from './searchMatches';
 
 const MAX_LEADING_LENGTH = 32;
@@ -14,8 +16,10 @@ export function findBestMatchingLine(text: string, terms: readonly string[]): st
   return best.line.trim();
 }
 
-/** Returns the part of `line` around its first match, so that the match fits a short row. */
+/** Returns the part of `line` around its first match. A line as short as a name stays whole. */
 export function buildSearchExcerpt(line: string, terms: readonly string[]): string {
+  if (countCharacters(line) <= MAX_NAME_LENGTH) return line;
+
   const [firstSegment, secondSegment] = splitSearchMatches(line, terms);
   const leadingText = secondSegment?.isMatch ? (firstSegment?.text ?? '') : '';
   const remainingCharacters = Array.from(line.slice(leadingText.length));

@@ -2,6 +2,7 @@ import type { MemberListEntry, MemberSection } from '@covey/storage';
 
 const SECTION_TITLES: Record<MemberSection, string> = {
   fronting: 'Fronting',
+  selected: 'Already chosen',
   recent: 'Recent',
   others: 'Everyone else',
   customFronts: 'Custom fronts',

@@ -1,7 +1,10 @@
 import { compareStrings } from '@covey/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 import { getLastFrontedAt } from '../front';
 import type { RecordReader } from '../records';
 import { listMemberRows } from './memberQueries';
+
+const RECENT_WINDOW_MS = 30 * millisecondsInDay;
 
 export type MemberSortOrder = 'name' | 'lastFronted' | 'newest';
 
@@ -16,21 +19,35 @@ function listIds(rows: { id: string }[]): string[] {
   return rows.map(({ id }) => id);
 }
 
-/** `rows` are in name order, which the stable sort keeps for ties. */
-function sortMemberRows(
+/** Finding a member's last session sorts all of their sessions, so frequent fronters share one query. */
+function sortByLastFront(reader: RecordReader, memberIds: string[]): string[] {
+  // The bound affects only the speed of the sort, never its result.
+  const recentSessions = reader.findRows('FrontSession', {
+    where: { effectiveEnd: { gte: Date.now() - RECENT_WINDOW_MS } },
+    orderBy: { effectiveEnd: 'desc' },
+    select: ['memberId'],
+  });
+  const recentIds = new Set(recentSessions.map(({ memberId }) => memberId));
+  const otherMembers = memberIds
+    .filter((id) => !recentIds.has(id))
+    .map((id) => ({ id, lastFrontedAt: getLastFrontedAt(reader, id) ?? '' }))
+    .sort((first, second) => compareStrings(second.lastFrontedAt, first.lastFrontedAt));
+  return [...[...recentIds].filter((id) => memberIds.includes(id)), ...listIds(otherMembers)];
+}
+
+/** `rows` are in name order, which the stable sorts keep for ties. */
+function listSortedIds(
   reader: RecordReader,
   rows: { id: string; createdAt: number }[],
   sortOrder: MemberSortOrder,
-): { id: string }[] {
+): string[] {
   switch (sortOrder) {
     case 'name':
-      return rows;
+      return listIds(rows);
     case 'newest':
-      return rows.sort((first, second) => second.createdAt - first.createdAt);
+      return listIds(rows.sort((first, second) => second.createdAt - first.createdAt));
     case 'lastFronted':
-      return rows
-        .map(({ id }) => ({ id, lastFrontedAt: getLastFrontedAt(reader, id) ?? '' }))
-        .sort((first, second) => compareStrings(second.lastFrontedAt, first.lastFrontedAt));
+      return sortByLastFront(reader, listIds(rows));
   }
 }
 
@@ -43,7 +60,7 @@ export function getMemberDirectory(
   const rows = listMemberRows(reader, scope, ['archived', 'isCustomFront', 'createdAt']);
   const activeRows = rows.filter(({ archived, isCustomFront }) => !archived && !isCustomFront);
   return {
-    activeIds: listIds(sortMemberRows(reader, activeRows, sortOrder)),
+    activeIds: listSortedIds(reader, activeRows, sortOrder),
     customFrontIds: listIds(
       rows.filter(({ archived, isCustomFront }) => !archived && isCustomFront),
     ),

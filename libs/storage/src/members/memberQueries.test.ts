@@ -80,6 +80,14 @@ describe('getMemberDirectory', () => {
 
     expect(getMemberDirectory(store, 'lastFronted').activeIds).toEqual([cassId, beeId, atlasId]);
   });
+
+  it('sorts by a last front that was years ago', () => {
+    const [atlasId, beeId] = ['Atlas', 'Bee'].map((name) => addMember(name));
+    insertTestRecord(store, 'FrontSession', { memberId: atlasId, end: '2019-01-01T10:00:00.000Z' });
+    insertTestRecord(store, 'FrontSession', { memberId: beeId, end: '2020-01-01T10:00:00.000Z' });
+
+    expect(getMemberDirectory(store, 'lastFronted').activeIds).toEqual([beeId, atlasId]);
+  });
 });
 
 describe('findMatchingMemberIds', () => {

@@ -33,6 +33,14 @@ describe('listMemberPickerEntries', () => {
     expect(describeEntries({})).toEqual(['fronting: Cass', 'recent: Bee', 'others: Atlas']);
   });
 
+  it('lists a selected member right after the fronters', () => {
+    expect(describeEntries({}, [atlasId])).toEqual([
+      'fronting: Cass',
+      'selected: Atlas',
+      'recent: Bee',
+    ]);
+  });
+
   it('adds custom fronts on request', () => {
     expect(describeEntries({ includesCustomFronts: true })).toContain('customFronts: Not sure');
   });

@@ -4,7 +4,8 @@ import { getMemberSummaries, listMemberRows, type MemberScope } from './memberQu
 
 const RECENT_MEMBER_COUNT = 6;
 
-export type MemberSection = 'fronting' | 'recent' | 'others' | 'customFronts' | 'archived';
+export type MemberSection =
+  'fronting' | 'selected' | 'recent' | 'others' | 'customFronts' | 'archived';
 
 export interface MemberListEntry {
   id: string;
@@ -35,6 +36,7 @@ export function listMemberPickerEntries(
     if (!sectionsById.has(id)) sectionsById.set(id, section);
   };
   for (const id of fronterIds) if (activeIds.has(id)) addEntry(id, 'fronting');
+  for (const id of selectedIds) if (activeIds.has(id)) addEntry(id, 'selected');
   for (const id of recentIds) if (activeIds.has(id)) addEntry(id, 'recent');
   for (const { id, isCustomFront } of activeRows) if (!isCustomFront) addEntry(id, 'others');
   for (const { id } of activeRows) addEntry(id, 'customFronts');

@@ -35,7 +35,7 @@ export function searchMessages(
   return createMessageSearch(listSearchableChannels(reader))(reader, request, terms);
 }
 
-/** Searches one channel, whoever is fronting. The caller decides whether to show the results. */
+/** Searches one channel whoever is fronting, because its thread is already open. */
 export function searchChannelMessages(
   reader: RecordReader,
   request: PageRequest,

@@ -4,8 +4,6 @@ import { useMemberPicker } from '@covey/mobile/member-ui';
 import { Button, IconTile, Row, spacing, Stack, Text, useCommand } from '@covey/mobile/ui';
 import { getGroupInput, updateGroup, type GroupOverview } from '@covey/storage';
 import Folder from 'lucide-react-native/icons/folder';
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { StyleSheet } from 'react-native';
 
 export interface GroupDetailProps {
@@ -23,7 +21,7 @@ function GroupActions({ group, tree }: GroupDetailProps): React.JSX.Element {
   const chooseMembers = async (): Promise<void> => {
     const baseline = getGroupInput(store, group.id);
     const memberIds = await pickMembers({
-      title: group.name,
+      title: `Who’s in ${group.name}?`,
       selectedIds: baseline.memberIds,
       includesArchived: true,
     });
@@ -33,18 +31,12 @@ function GroupActions({ group, tree }: GroupDetailProps): React.JSX.Element {
 
   return (
     <Row gap="sm" align="stretch" isWrapping>
-      <Button
-        isFlexible
-        label={`Choose ${memberTerm.plural}`}
-        icon={UsersRound}
-        onPress={chooseMembers}
-      />
+      <Button isFlexible label={`Choose ${memberTerm.plural}`} onPress={chooseMembers} />
       {findGroupMoveProblem(tree, null, group.id) === null && (
         <Button
           isFlexible
           variant="secondary"
           label="Add subgroup"
-          icon={FolderPlus}
           onPress={() => navigation.navigate('GroupForm', { parentId: group.id })}
         />
       )}

@@ -25,7 +25,7 @@ export function GroupsScreen(): React.JSX.Element {
           icon={FolderTree}
           sideIcons={[UsersRound, Folder]}
           title="Add your first group"
-          message={`Arrange ${memberTerm.plural} into subsystems, clusters or whatever fits. Anyone can be in several.`}
+          message={`Arrange ${memberTerm.plural} into subsystems, clusters or whatever fits.`}
           action={{ label: 'Add group', icon: Plus, onPress: openGroupForm }}
         />
       </Screen>

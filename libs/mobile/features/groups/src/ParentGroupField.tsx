@@ -5,12 +5,15 @@ import {
   CheckRow,
   PickerField,
   Sheet,
+  spacing,
+  Text,
   useCloseSheet,
   useOpenSheet,
   VirtualList,
 } from '@covey/mobile/ui';
 import { getGroupTree } from '@covey/storage';
 import FolderTree from 'lucide-react-native/icons/folder-tree';
+import { StyleSheet } from 'react-native';
 
 const TOP_LEVEL_LABEL = 'No other group';
 
@@ -31,6 +34,11 @@ function ParentGroupSheet({ groupId, value, onChange }: ParentGroupProps): React
 
   return (
     <Sheet isTall title="Put this group inside">
+      <Text
+        variant="bodySmall"
+        tone="textSecondary"
+        style={styles.rules}
+      >{`${GROUP_MOVE_MESSAGES.tooDeep} ${GROUP_MOVE_MESSAGES.cycle}`}</Text>
       <VirtualList
         hasGutter={false}
         data={tree}
@@ -43,20 +51,16 @@ function ParentGroupSheet({ groupId, value, onChange }: ParentGroupProps): React
             onChange={() => selectParent(null)}
           />
         }
-        renderItem={({ item: parent }) => {
-          const problem = findGroupMoveProblem(tree, groupId, parent.id);
-          return (
-            <CheckRow
-              shape="radio"
-              title={parent.name}
-              subtitle={problem && GROUP_MOVE_MESSAGES[problem]}
-              leading={<GroupTile group={parent} />}
-              isDisabled={problem !== null}
-              isChecked={parent.id === value}
-              onChange={() => selectParent(parent.id)}
-            />
-          );
-        }}
+        renderItem={({ item: parent }) => (
+          <CheckRow
+            shape="radio"
+            title={parent.name}
+            leading={<GroupTile group={parent} />}
+            isDisabled={findGroupMoveProblem(tree, groupId, parent.id) !== null}
+            isChecked={parent.id === value}
+            onChange={() => selectParent(parent.id)}
+          />
+        )}
       />
     </Sheet>
   );
@@ -79,3 +83,7 @@ export function ParentGroupField({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  rules: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});

@@ -25,7 +25,7 @@ export function HighlightedText({
   const matchStyle = { fontFamily: font.semibold, color: colors.text, backgroundColor: strongTint };
 
   return (
-    <Text numberOfLines={2} {...textProps}>
+    <Text numberOfLines={3} {...textProps}>
       {splitSearchMatches(buildSearchExcerpt(line, terms), terms).map(({ text, isMatch }, index) =>
         isMatch ? (
           <NativeText key={index} testID="search-match" style={matchStyle}>

@@ -13,7 +13,10 @@ export function MemberFilterBar({
   filter,
   onChange,
 }: MemberFilterBarProps): React.JSX.Element {
-  const groupChips = useLiveQuery(getGroupTree).map(({ id, name, color }): ChipListItem => ({
+  const groupsByLevel = [...useLiveQuery(getGroupTree)].sort(
+    (first, second) => first.ancestorIds.length - second.ancestorIds.length,
+  );
+  const groupChips = groupsByLevel.map(({ id, name, color }): ChipListItem => ({
     id,
     label: name,
     leading: <ColorDot color={color} />,

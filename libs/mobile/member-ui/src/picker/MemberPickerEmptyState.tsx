@@ -32,7 +32,7 @@ export function MemberPickerEmptyState({
       title="No one to choose yet"
       message={
         addAction
-          ? 'Add someone right here. A name is all you need.'
+          ? 'A name is all it takes to add someone.'
           : 'Everyone who belongs here is archived or deleted.'
       }
       action={addAction}

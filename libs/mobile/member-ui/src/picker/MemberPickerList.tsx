@@ -27,8 +27,9 @@ export function MemberPickerList({
 }: MemberPickerListProps): React.JSX.Element {
   const memberTerm = useMemberTerm();
   const quickAddMember = useQuickAddMember();
-  const [initialSelectedIds] = useState(selectedIds);
-  const entries = useLiveQuery(listMemberPickerEntries, scope, initialSelectedIds);
+  // Rows do not move while they are checked and unchecked.
+  const [pinnedIds, setPinnedIds] = useState(selectedIds);
+  const entries = useLiveQuery(listMemberPickerEntries, scope, pinnedIds);
   const { filter, setFilter, clearFilter, isFiltered, listKey, matchingEntries } =
     useMemberFilter(entries);
   const canAddMember = scope.allowedMemberIds === undefined;
@@ -42,6 +43,7 @@ export function MemberPickerList({
     const memberId = await quickAddMember(filter.searchInput);
     if (memberId === null) return;
     clearFilter();
+    setPinnedIds([memberId, ...pinnedIds]);
     toggleMember(memberId);
   };
 
@@ -64,7 +66,7 @@ export function MemberPickerList({
         />
       ) : (
         <SectionList
-          key={listKey}
+          key={`${listKey}/${pinnedIds.length}`}
           hasGutter={false}
           items={matchingEntries}
           getSectionKey={({ section }) => section}

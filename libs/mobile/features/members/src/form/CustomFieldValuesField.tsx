@@ -1,9 +1,10 @@
 import { getCustomFieldValue, setCustomFieldValue } from '@covey/domain';
 import { useAppNavigation, useDateFormatter, useLiveQuery } from '@covey/mobile/core';
-import { Field, ListCard, ListRow, SwitchRow, useOpenSheet } from '@covey/mobile/ui';
+import { Field, IconButton, ListCard, ListRow, SwitchRow, useOpenSheet } from '@covey/mobile/ui';
 import { listCustomFields } from '@covey/storage';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings-2';
+import X from 'lucide-react-native/icons/x';
 import { useController } from 'react-hook-form';
 import { CUSTOM_FIELD_TYPE_APPEARANCES } from '../custom-fields/customFieldTypes';
 import { formatCustomFieldValue } from '../custom-fields/formatCustomFieldValue';
@@ -12,7 +13,7 @@ import type { MemberFormFieldProps } from './MemberFormFieldProps';
 import { useCustomFieldEditor, type CustomFieldValueProps } from './useCustomFieldEditor';
 
 function CustomFieldValueRow(props: CustomFieldValueProps): React.JSX.Element {
-  const { definition, value } = props;
+  const { definition, value, onChange } = props;
   const { formatDate } = useDateFormatter();
   const editValue = useCustomFieldEditor(props);
   const rowProps = {
@@ -20,8 +21,20 @@ function CustomFieldValueRow(props: CustomFieldValueProps): React.JSX.Element {
     icon: CUSTOM_FIELD_TYPE_APPEARANCES[definition.type].icon,
   };
 
-  if (definition.type === 'toggle')
-    return <SwitchRow {...rowProps} isChecked={value === true} onChange={editValue} />;
+  if (definition.type === 'toggle') {
+    // A switch that was turned off shows "No" on the profile, so it needs a way back to unset.
+    const clearButton = (
+      <IconButton icon={X} label={`Clear ${definition.label}`} onPress={() => onChange(null)} />
+    );
+    return (
+      <SwitchRow
+        {...rowProps}
+        isChecked={value === true}
+        trailingControl={value === false ? clearButton : undefined}
+        onChange={editValue}
+      />
+    );
+  }
   const valueText =
     value === null
       ? 'Not set'

@@ -23,7 +23,7 @@ export function HistorySection({ member }: { member: Member }): React.JSX.Elemen
           <ListRow
             hasChevron
             title="While you were away"
-            subtitle="What happened since last leaving the front"
+            subtitle="Catch up since the last front"
             icon={History}
             iconColor={accentColors.violet}
             onPress={() => navigation.navigate('ActivitySummary', routeParams)}

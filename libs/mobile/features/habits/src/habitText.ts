@@ -1,4 +1,9 @@
-import { listWeekdays, type HabitSchedule } from '@covey/domain';
+import {
+  getLocalDate,
+  listWeekdays,
+  type HabitCompletion,
+  type HabitSchedule,
+} from '@covey/domain';
 import { formatList, type DateFormatter, type DateStyle } from '@covey/mobile/core';
 import { setDay } from 'date-fns/setDay';
 
@@ -29,6 +34,16 @@ export function formatSchedule({ type, days }: HabitSchedule, formatter: DateFor
     .map((weekday) => formatWeekday(weekday, isWeekly ? 'weekday' : 'shortWeekday', formatter))
     .join(', ');
   return isWeekly ? `Every ${weekdayNames}` : weekdayNames;
+}
+
+/** Returns null if the time is unknown. In another time zone it can fall on another date. */
+export function formatCompletionTime(
+  { date, completedAt }: Pick<HabitCompletion, 'date' | 'completedAt'>,
+  { formatTime, formatDate }: DateFormatter,
+): string | null {
+  if (completedAt === null) return null;
+  if (getLocalDate(completedAt) === date) return formatTime(completedAt);
+  return `${formatTime(completedAt)} (${formatDate(completedAt, 'dayMonth')})`;
 }
 
 /** "Done by Atlas at 8:45". A name or a time that is unknown is left out. */

@@ -4,6 +4,7 @@ import { MemberAvatar, useOptionalMember } from '@covey/mobile/member-ui';
 import { ListCard, ListRow, Section, useOpenSheet } from '@covey/mobile/ui';
 import { listRecentCompletions } from '@covey/storage';
 import Check from 'lucide-react-native/icons/check';
+import { formatCompletionTime } from '../habitText';
 import { HabitDaySheet } from './HabitDaySheet';
 
 const RECENT_COMPLETION_COUNT = 5;
@@ -14,15 +15,16 @@ interface CompletionRowProps {
 }
 
 function CompletionRow({ habit, completion }: CompletionRowProps): React.JSX.Element {
-  const { date, completedAt, memberId } = completion;
+  const { date, memberId } = completion;
   const openSheet = useOpenSheet();
   const member = useOptionalMember(memberId);
-  const { formatDay, formatTime } = useDateFormatter();
-  const dayText = formatDay(date, useToday());
+  const formatter = useDateFormatter();
+  const dayText = formatter.formatDay(date, useToday());
+  const timeText = formatCompletionTime(completion, formatter);
 
   return (
     <ListRow
-      title={completedAt === null ? dayText : `${dayText}, ${formatTime(completedAt)}`}
+      title={timeText === null ? dayText : `${dayText}, ${timeText}`}
       value={member?.name}
       icon={member === null ? Check : undefined}
       leading={member && <MemberAvatar member={member} size={32} />}

@@ -1,18 +1,18 @@
 import type { HabitCompletion } from '@covey/domain';
 import { useDateFormatter } from '@covey/mobile/core';
 import { useMembers } from '@covey/mobile/member-ui';
-import { formatCompletions } from '../habitText';
+import { formatCompletions, formatCompletionTime } from '../habitText';
 
 /** Says who completed a day and when, or returns null if `completions` is empty. */
 export function useCompletionText(completions: readonly HabitCompletion[]): string | null {
-  const { formatTime } = useDateFormatter();
+  const formatter = useDateFormatter();
   const members = useMembers(completions.flatMap(({ memberId }) => memberId ?? []));
   if (completions.length === 0) return null;
 
   return formatCompletions(
-    completions.map(({ memberId, completedAt }) => ({
-      memberName: members.find(({ id }) => id === memberId)?.name ?? null,
-      time: completedAt && formatTime(completedAt),
+    completions.map((completion) => ({
+      memberName: members.find(({ id }) => id === completion.memberId)?.name ?? null,
+      time: formatCompletionTime(completion, formatter),
     })),
   );
 }

@@ -34,7 +34,7 @@ export function Text({
       {...textProps}
       style={[
         typography[variant],
-        { color: color ?? colors[tone], textAlign: align },
+        { color: color ?? colors[tone], textAlign: align, minWidth: 0 },
         variant === 'overline' && { textTransform: 'uppercase' },
         weight !== undefined && { fontFamily: font[weight] },
         style,

@@ -9,10 +9,10 @@ export const ATTACHMENT_LABELS: Record<Attachment['kind'], string> = {
 };
 
 /** Returns the start of `text` on one line. */
-export function getTextExcerpt(text: string): string {
+export function getTextExcerpt(text: string, maxLength = MAX_EXCERPT_LENGTH): string {
   const characters = Array.from(text.replace(/\s+/g, ' ').trim());
-  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
-  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
+  const excerpt = characters.slice(0, maxLength).join('');
+  return characters.length > maxLength ? `${excerpt}…` : excerpt;
 }
 
 /** Returns one line that stands for a message in a list or a quote. */

@@ -1,4 +1,4 @@
-import { DELETED_RECORD_RETENTION_DAYS, getLocalDate } from '@covey/domain';
+import { DELETED_RECORD_RETENTION_DAYS } from '@covey/domain';
 import { useDateFormatter, usePagedQuery, useToday } from '@covey/mobile/core';
 import {
   EmptyState,
@@ -15,7 +15,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet } from 'react-native';
 import { DeletedRecordRow } from './DeletedRecordRow';
-import { getDeletionTime } from './retention';
+import { formatDaysLeft, getDeletionDate } from './retention';
 
 const EXPLANATION = `Whatever anyone deletes can be restored here for ${DELETED_RECORD_RETENTION_DAYS} days. After that it’s gone for good.`;
 
@@ -36,13 +36,18 @@ export function DeletedRecordsScreen(): React.JSX.Element {
       ) : (
         <SectionList
           items={records}
-          getSectionKey={({ purgeAt }) => getLocalDate(getDeletionTime(purgeAt))}
+          getSectionKey={getDeletionDate}
           ListHeaderComponent={
             <Text variant="bodySmall" tone="textSecondary" style={styles.explanation}>
               {EXPLANATION}
             </Text>
           }
-          renderHeading={(date) => <SectionHeading title={`Deleted ${formatDay(date, today)}`} />}
+          renderHeading={(date) => (
+            <SectionHeading
+              title={`Deleted ${formatDay(date, today)}`}
+              detail={formatDaysLeft(date, today)}
+            />
+          )}
           renderRow={(record, position) => (
             <ListCardItem {...position}>
               <DeletedRecordRow record={record} />

@@ -1,10 +1,13 @@
-import { formatDaysLeft } from './retention';
+import { formatDaysLeft, getDeletionDate } from './retention';
+
+it('derives the deletion date from purgeAt', () => {
+  expect(getDeletionDate({ purgeAt: Date.parse('2027-02-07T12:00:00.000Z') })).toBe('2027-01-08');
+});
 
 it.each([
-  ['2027-02-07T12:00:30.000Z', '30 days left'],
-  ['2027-02-07T11:00:00.000Z', '30 days left'],
-  ['2027-01-09T12:00:00.000Z', '1 day left'],
-  ['2027-01-09T11:59:00.000Z', 'Last day'],
-])('formats purgeAt %s as "%s"', (purgeAt, expected) => {
-  expect(formatDaysLeft(Date.parse(purgeAt), new Date('2027-01-08T12:00:00.000Z'))).toBe(expected);
+  ['2027-01-08', '30 days left'],
+  ['2027-02-06', '1 day left'],
+  ['2027-02-07', 'Last day'],
+])('on %s, describes a deletion of 2027-01-08 as "%s"', (today, expected) => {
+  expect(formatDaysLeft('2027-01-08', today)).toBe(expected);
 });

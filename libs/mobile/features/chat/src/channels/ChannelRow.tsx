@@ -3,6 +3,7 @@ import {
   getLocalDate,
   getMessagePreview,
   getPresetColor,
+  getTextExcerpt,
   isMessageDraftSendable,
 } from '@covey/domain';
 import { useAppNavigation, useDateFormatter, useLiveQuery, useToday } from '@covey/mobile/core';
@@ -24,6 +25,9 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { StyleSheet } from 'react-native';
 import { useChannelAudience } from './useChannelAudience';
+
+/** Leaves room for the message after a long name. */
+const MAX_PREFIX_LENGTH = 20;
 
 function getChannelTile({ id, memberIds, isVisible }: ChannelSummary): IconTileProps {
   if (id === DEFAULT_CHANNEL_ID) return { icon: MessagesSquare, color: accentColors.violet };
@@ -81,7 +85,11 @@ export function ChannelRow({ channel }: { channel: ChannelSummary }): React.JSX.
         </Row>
         <Text variant="bodySmall" tone="textSecondary" numberOfLines={2}>
           {prefix !== undefined && (
-            <Text variant="bodySmall" weight="medium" color={prefixColor}>{`${prefix}: `}</Text>
+            <Text
+              variant="bodySmall"
+              weight="medium"
+              color={prefixColor}
+            >{`${getTextExcerpt(prefix, MAX_PREFIX_LENGTH)}: `}</Text>
           )}
           {text}
         </Text>

@@ -104,7 +104,12 @@ export const MessageRow = memo(function MessageRow({
 const useStyles = createStyles(({ colors }) => ({
   row: { gap: 10, paddingLeft: spacing.gutter, paddingRight: spacing.xxl, paddingVertical: 2 },
   groupStart: { marginTop: 6, paddingTop: spacing.xs },
-  highlighted: { backgroundColor: colors.pressed },
+  highlighted: {
+    paddingLeft: spacing.gutter - spacing.xs,
+    borderLeftWidth: spacing.xs,
+    borderColor: colors.brand,
+    backgroundColor: colors.pressed,
+  },
   avatar: { width: AVATAR_SIZE },
   name: { flexShrink: 1 },
 }));

@@ -11,7 +11,7 @@ import {
   type PressHandler,
 } from '@covey/mobile/ui';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { RecordingState } from './VoiceRecording';
 import { Waveform } from './Waveform';
@@ -62,7 +62,12 @@ export function RecordingBar({
         </Text>
         <Waveform levels={recentLevels} filledFraction={1} />
       </Row>
-      <IconButton icon={Square} label="Stop recording" isDisabled={isTooShort} onPress={onStop} />
+      <IconButton
+        icon={CircleStop}
+        label="Stop recording"
+        isDisabled={isTooShort}
+        onPress={onStop}
+      />
       <IconButton
         icon={ArrowUp}
         label="Send"

@@ -16,6 +16,7 @@ import { BackupWriter } from './BackupWriter';
 import { HEADER_BYTE_LENGTH } from './header';
 
 let source: TestDevice;
+let target: TestDevice;
 let validBytes: Buffer;
 /** The header, then the start, records, attachment and end chunks. */
 let validParts: Buffer[];
@@ -38,11 +39,14 @@ beforeAll(async () => {
   );
 });
 
+beforeEach(async () => {
+  target = await createUnpairedDevice();
+  target.createRecord('Note');
+});
+
 /** Also asserts that the restore fails with a `BackupError` and changes no record or file. */
 async function getRefusalCode(bytes: Uint8Array) {
-  const target = await createUnpairedDevice();
   const { files } = target.attachments;
-  target.createRecord('Note');
   const recordsBefore = getRecordsByKey(target);
 
   const error = await restoreBackupBytes(target, bytes, 'replace').catch((reason) => reason);

@@ -28,7 +28,12 @@ export function BackupContentsCard({ preview }: { preview: BackupPreview }): Rea
             aria-label={formatCount(count, noun)}
             style={styles.cell}
           >
-            <Text variant="title" maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="title"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
               {formatNumber(count)}
             </Text>
             <Text variant="caption" tone="textSecondary" maxFontSizeMultiplier={1.4}>
@@ -48,5 +53,5 @@ export function BackupContentsCard({ preview }: { preview: BackupPreview }): Rea
 
 const styles = StyleSheet.create({
   grid: { rowGap: spacing.md },
-  cell: { width: '33.3%', minWidth: 100, paddingRight: spacing.xs },
+  cell: { width: '33.3%', paddingRight: 2 },
 });

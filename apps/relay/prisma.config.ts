@@ -1,7 +1,8 @@
-import { defineConfig } from 'prisma/config';
+import { defineConfig, env } from 'prisma/config';
 
 export default defineConfig({
   schema: 'prisma/schema.prisma',
   migrations: { path: 'prisma/migrations' },
-  datasource: { url: process.env.DATABASE_URL },
+  // `prisma generate` runs without a database.
+  datasource: process.env.DATABASE_URL ? { url: env('DATABASE_URL') } : undefined,
 });

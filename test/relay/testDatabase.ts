@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Client, type QueryResultRow } from 'pg';
+import { z } from 'zod';
 
 const DEFAULT_DATABASE_URL = 'postgresql://postgres:postgres@localhost:5432/postgres';
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -58,7 +59,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
 }
 
 function getServerUrl(): string {
-  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  return z.string().min(1).catch(DEFAULT_DATABASE_URL).parse(process.env.DATABASE_URL);
 }
 
 async function queryServer(sql: string): Promise<void> {

@@ -6,6 +6,7 @@ export function createLogger(): RelayLogger {
     format: winston.format.printf(
       ({ level, message }) => `${new Date().toISOString()} ${level}: ${String(message)}`,
     ),
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- winston types its Console class as an interface.
     transports: [new winston.transports.Console({ stderrLevels: ['error', 'warn'] })],
   });
 }

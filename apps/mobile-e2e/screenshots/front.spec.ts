@@ -15,7 +15,7 @@ test('the switch sheet', async ({ app }) => {
   await app.pressButton('Start: Now');
   await app.captureScreen('front-switch-start');
   await app.pressButton('1 h ago');
-  await app.pressButton('Switch to Atlas');
+  await app.getByRole('alert').waitFor();
   await app.captureScreen('front-switch-error');
 
   await app.getByRole('switch', /^Co-front/).click();

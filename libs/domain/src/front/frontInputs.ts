@@ -28,7 +28,7 @@ export const frontSessionInputSchema = z
   })
   .refine(({ start, end }) => end === null || end > start, {
     path: ['end'],
-    message: 'The end must be after the start.',
+    error: 'The end must be after the start.',
   });
 
 export const frontCommentInputSchema = z.object({

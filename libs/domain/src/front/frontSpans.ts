@@ -28,7 +28,7 @@ export function getSessionSpan({ memberId, start, end, isCofront }: FrontSession
 }
 
 /** Returns the range that covers the local dates from `firstDate` to `lastDate`, both included. */
-export function getLocalDatesRange(firstDate: string, lastDate: string = firstDate): TimeRange {
+export function getLocalDatesRange(firstDate: string, lastDate = firstDate): TimeRange {
   return {
     start: parseLocalDate(firstDate).getTime(),
     end: parseLocalDate(addLocalDays(lastDate, 1)).getTime(),

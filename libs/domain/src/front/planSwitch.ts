@@ -18,6 +18,16 @@ export function isRedundantSwitch(
   return addsNobody && removesNobody;
 }
 
+/** Returns, in words for users, why a switch cannot end `openSessions` at its chosen start, or null. */
+export function findSwitchStartConflict(
+  openSessions: readonly FrontSession[],
+  { start, isCofront }: SwitchRequest,
+): string | null {
+  if (start === null || isCofront || openSessions.every((session) => session.start < start))
+    return null;
+  return 'Choose a time after the last switch. For anything earlier, add a past session.';
+}
+
 /** Returns the writes that record a switch. Throws a `ValidationError` for an impossible start. */
 export function planSwitch(
   openSessions: readonly FrontSession[],
@@ -30,12 +40,8 @@ export function planSwitch(
   const start = request.start ?? now.toISOString();
   const sessionsToEnd = request.isCofront ? [] : openSessions;
   assertFrontTimeIsPast(start, 'start', now);
-  if (request.start !== null && sessionsToEnd.some((session) => session.start >= start)) {
-    throw new ValidationError(
-      'Choose a time after the last switch. For anything earlier, add a past session.',
-      'start',
-    );
-  }
+  const startConflict = findSwitchStartConflict(openSessions, request);
+  if (startConflict !== null) throw new ValidationError(startConflict, 'start');
 
   const remainingIds = request.isCofront ? fronterIds : [];
   const arrivingIds = [...new Set(request.memberIds)].filter((id) => !remainingIds.includes(id));

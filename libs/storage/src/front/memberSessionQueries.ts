@@ -7,6 +7,11 @@ import { listOpenSessions } from './fronterQueries';
 const MAX_INDEX_LOOKUP_ROW_COUNT = 2000;
 const LATEST_SPAN_COUNT = 50;
 
+function hasManySessions(reader: RecordReader, memberId: string): boolean {
+  const sessionCount = reader.countRecords('FrontSession', { memberId, ...INCLUDE_DELETED });
+  return sessionCount > MAX_INDEX_LOOKUP_ROW_COUNT;
+}
+
 /**
  * Returns the condition that selects a member's sessions. Realm visits every match of an indexed
  * equality, however narrow the time range. For a member with many sessions, the equivalent
@@ -16,10 +21,7 @@ export function buildMemberSessionFilter(
   reader: RecordReader,
   memberId: string,
 ): Where<'FrontSession'> {
-  const sessionCount = reader.countRecords('FrontSession', { memberId, ...INCLUDE_DELETED });
-  return {
-    memberId: sessionCount > MAX_INDEX_LOOKUP_ROW_COUNT ? { containsAll: [memberId] } : memberId,
-  };
+  return { memberId: hasManySessions(reader, memberId) ? { containsAll: [memberId] } : memberId };
 }
 
 function listLatestSessions(
@@ -34,6 +36,17 @@ function listLatestSessions(
 
 /** Returns when the member last left the front or, while they front, when their session started. */
 export function getLastFrontedAt(reader: RecordReader, memberId: string): string | null {
+  if (!hasManySessions(reader, memberId)) {
+    // Realm answers from the index alone only if there is no second condition, `deleted` included.
+    const [row] = reader.findRows('FrontSession', {
+      where: { memberId, ...INCLUDE_DELETED },
+      orderBy: { effectiveEnd: 'desc' },
+      select: ['start', 'end', 'deleted'],
+      limit: 1,
+    });
+    if (row === undefined) return null;
+    if (!row.deleted) return new Date(row.end ?? row.start).toISOString();
+  }
   const openSession = listOpenSessions(reader).find((session) => session.memberId === memberId);
   return openSession?.start ?? listLatestSessions(reader, memberId, 'end', 1)[0]?.end ?? null;
 }

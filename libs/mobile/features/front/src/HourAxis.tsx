@@ -1,11 +1,10 @@
 import { getRangeFraction, listHourTicks, type TimeRange } from '@covey/domain';
 import { useDateFormatter } from '@covey/mobile/core';
 import { Text, type TextProps } from '@covey/mobile/ui';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const LABEL_WIDTH = 56;
-/** A tick beyond this fraction would collide with the end label. */
-const MAX_TICK_FRACTION = 0.82;
 
 function AxisLabel(textProps: TextProps): React.JSX.Element {
   return <Text variant="label" tone="textSecondary" maxFontSizeMultiplier={1.2} {...textProps} />;
@@ -20,12 +19,14 @@ export function HourAxis({
   endLabel: string;
 }): React.JSX.Element {
   const { formatHour } = useDateFormatter();
+  const [width, setWidth] = useState(0);
 
   return (
-    <View aria-hidden>
+    <View aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {listHourTicks(range).map((tick) => {
         const fraction = getRangeFraction(tick, range);
-        if (fraction > MAX_TICK_FRACTION) return null;
+        const collidesWithEndLabel = (1 - fraction) * width < LABEL_WIDTH;
+        if (collidesWithEndLabel) return null;
         return (
           <AxisLabel
             key={tick}

@@ -1,7 +1,7 @@
 import type { SwitchRequest } from '@covey/domain';
 import { formatList, useDateFormatter, useNow } from '@covey/mobile/core';
 import { useMembers } from '@covey/mobile/member-ui';
-import { Chip, Divider, Row, spacing, SwitchRow, useOpenSheet } from '@covey/mobile/ui';
+import { Chip, Divider, Row, spacing, SwitchRow, Text, useOpenSheet } from '@covey/mobile/ui';
 import Clock from 'lucide-react-native/icons/clock';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -12,12 +12,14 @@ import { useStartTimeMenu } from './useStartTimeMenu';
 interface SwitchOptionsProps {
   fronterIds: string[];
   request: SwitchRequest;
+  startError: string | null;
   onChange: (changes: Partial<SwitchRequest>) => void;
 }
 
 export function SwitchOptions({
   fronterIds,
   request,
+  startError,
   onChange,
 }: SwitchOptionsProps): React.JSX.Element {
   const now = useNow();
@@ -60,6 +62,11 @@ export function SwitchOptions({
             )
           }
         />
+        {startError !== null && (
+          <Text role="alert" aria-live="polite" variant="caption" tone="error" style={styles.error}>
+            {startError}
+          </Text>
+        )}
       </Row>
     </View>
   );
@@ -68,5 +75,6 @@ export function SwitchOptions({
 const styles = StyleSheet.create({
   options: { marginHorizontal: -spacing.gutter, marginTop: -spacing.md },
   chips: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  error: { width: '100%' },
   underDivider: { paddingTop: spacing.md },
 });

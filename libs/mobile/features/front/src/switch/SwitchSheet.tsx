@@ -1,8 +1,13 @@
-import { isRedundantSwitch, type SwitchRequest } from '@covey/domain';
+import {
+  findSwitchStartConflict,
+  isRedundantSwitch,
+  listDistinctMemberIds,
+  type SwitchRequest,
+} from '@covey/domain';
 import { formatList, useLiveQuery } from '@covey/mobile/core';
 import { MemberPickerList, useMembers, useSwitchFront } from '@covey/mobile/member-ui';
 import { Button, Sheet, useCloseSheet } from '@covey/mobile/ui';
-import { listFronterIds } from '@covey/storage';
+import { listOpenSessions } from '@covey/storage';
 import { useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SwitchOptions } from './SwitchOptions';
@@ -17,7 +22,8 @@ export function SwitchSheet({ isCofront = false }: { isCofront?: boolean }): Rea
   const closeSheet = useCloseSheet();
   const switchFront = useSwitchFront();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const fronterIds = useLiveQuery(listFronterIds);
+  const openSessions = useLiveQuery(listOpenSessions);
+  const fronterIds = listDistinctMemberIds(openSessions);
   const [request, setRequest] = useState<SwitchRequest>({
     memberIds: [],
     isCofront,
@@ -26,6 +32,7 @@ export function SwitchSheet({ isCofront = false }: { isCofront?: boolean }): Rea
   });
   const names = useMembers(request.memberIds).map(({ name }) => name);
   const isRedundant = isRedundantSwitch(fronterIds, request);
+  const startError = findSwitchStartConflict(openSessions, request);
 
   const changeRequest = (changes: Partial<SwitchRequest>): void =>
     setRequest((current) => ({ ...current, ...changes }));
@@ -42,11 +49,16 @@ export function SwitchSheet({ isCofront = false }: { isCofront?: boolean }): Rea
         <>
           {/* The search results need the room that the keyboard leaves. */}
           {!isKeyboardVisible && (
-            <SwitchOptions fronterIds={fronterIds} request={request} onChange={changeRequest} />
+            <SwitchOptions
+              fronterIds={fronterIds}
+              request={request}
+              startError={startError}
+              onChange={changeRequest}
+            />
           )}
           <Button
             label={getSubmitLabel(names, request.isCofront, isRedundant)}
-            isDisabled={names.length === 0 || isRedundant}
+            isDisabled={names.length === 0 || isRedundant || startError !== null}
             onPress={submitRequest}
           />
         </>

@@ -11,8 +11,11 @@ import { MemberAvatar, useMember } from '@covey/mobile/member-ui';
 import { Chip, ListCard, ListRow, Section, useCommand } from '@covey/mobile/ui';
 import { clearFront, countFrontComments, listOpenSessions } from '@covey/storage';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { useWindowDimensions } from 'react-native';
 import { useEndFront } from '../switch/useEndFront';
 import { SessionAnnotations } from './SessionAnnotations';
+
+const MIN_FULL_LABEL_WINDOW_WIDTH = 380;
 
 interface OpenSessionRowProps {
   session: FrontSession;
@@ -23,6 +26,7 @@ interface OpenSessionRowProps {
 function OpenSessionRow({ session, isCofronting, onEnd }: OpenSessionRowProps): React.JSX.Element {
   const navigation = useAppNavigation();
   const now = useNow();
+  const { width, fontScale } = useWindowDimensions();
   const today = useToday();
   const { formatTime, formatDate } = useDateFormatter();
   const member = useMember(session.memberId);
@@ -41,7 +45,7 @@ function OpenSessionRow({ session, isCofronting, onEnd }: OpenSessionRowProps): 
       leading={<MemberAvatar member={member} hasRing />}
       trailingControl={
         <Chip
-          label="End front"
+          label={width / fontScale < MIN_FULL_LABEL_WINDOW_WIDTH ? 'End' : 'End front'}
           accessibilityLabel={`End front for ${member.name}`}
           onPress={() => onEnd(member.id)}
         />

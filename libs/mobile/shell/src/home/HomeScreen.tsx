@@ -5,6 +5,7 @@ import { FrontCard, QuickSwitch } from '@covey/mobile/features/front';
 import { TodayHabitsSection } from '@covey/mobile/features/habits';
 import { RecentNotesSection } from '@covey/mobile/features/notes';
 import { OpenPollsSection } from '@covey/mobile/features/polls';
+import { SyncErrorNotice } from '@covey/mobile/features/sync';
 import { IconButton, Screen, ScrollContent } from '@covey/mobile/ui';
 import { getSystem } from '@covey/storage';
 import Search from 'lucide-react-native/icons/search';
@@ -26,6 +27,7 @@ export function HomeScreen(): React.JSX.Element {
         <FrontCard />
         <QuickSwitch />
         <WelcomeBackCard />
+        <SyncErrorNotice />
         <BackupReminderCard />
         {areHabitsEnabled && <TodayHabitsSection />}
         {arePollsEnabled && <OpenPollsSection />}

@@ -90,6 +90,8 @@ test('sync sheets and errors', async ({ app, relay }) => {
   await app.openTab('More');
   await expect(app.getByText('Sync paused')).toBeVisible();
   await app.captureScreen('sync-row');
+  await app.openTab('Home');
+  await app.captureScreen('sync-home-error');
   await openSyncScreen(app);
   await app.captureScreen('sync-paused');
 
@@ -115,4 +117,29 @@ test('sync sheets and errors', async ({ app, relay }) => {
   await app.pressButton('Combine and join');
   await expect(app.getByRole('heading', 'No answer')).toBeVisible();
   await app.captureScreen('sync-join-expired');
+});
+
+test('sync upload', async ({ app, relay }) => {
+  await launchForSync(app, { sample: 'typical', relayUrl: relay.url });
+  await app.page.evaluate(() => {
+    const [note] = window.coveyPreview.tables.get('Note').values();
+    note.body = 'x'.repeat(300_000);
+  });
+  await app.page.route(/\/envelopes$/, async (route) => {
+    const { after } = route.request().postDataJSON();
+    if (after === 0 && (await app.getByRole('heading', 'Turning on sync').isVisible())) {
+      await app.captureScreen('sync-enabling');
+    }
+    if (after === 8) {
+      await app.pressButton('Done');
+      await app.captureScreen('sync-uploading');
+    }
+    await route.continue();
+  });
+
+  await openSyncScreen(app);
+  await app.pressButton('Enable sync');
+
+  await expect(app.getByRole('heading', 'Partly synced')).toBeVisible({ timeout: 60_000 });
+  await app.captureScreen('sync-oversized');
 });

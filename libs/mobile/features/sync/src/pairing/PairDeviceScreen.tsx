@@ -16,12 +16,9 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { PairingQrCode } from './PairingQrCode';
 import { PairingTextCode } from './PairingTextCode';
-import { useInvitation, type Invitation } from './useInvitation';
+import { useInvitation } from './useInvitation';
 
-function PairingProgress({ codeText, pairedDeviceNames }: Invitation): React.JSX.Element {
-  if (pairedDeviceNames.length > 0) {
-    return <Notice kind="success" message={`Paired with ${formatList(pairedDeviceNames)}.`} />;
-  }
+function WaitingIndicator({ codeText }: { codeText: string | null }): React.JSX.Element {
   return (
     <Row gap="sm" justify="center">
       {codeText !== null && <Spinner size={16} />}
@@ -34,8 +31,8 @@ function PairingProgress({ codeText, pairedDeviceNames }: Invitation): React.JSX
 
 export function PairDeviceScreen(): React.JSX.Element {
   const goBack = useGoBack();
-  const invitation = useInvitation();
-  const { codeText, errorText, retryInvitation } = invitation;
+  const { codeText, pairedDeviceNames, errorText, retryInvitation } = useInvitation();
+  const hasPaired = pairedDeviceNames.length > 0;
   const header = <ModalHeader confirmAction={{ label: 'Done', onPress: goBack }} />;
 
   if (errorText !== null) {
@@ -52,7 +49,15 @@ export function PairDeviceScreen(): React.JSX.Element {
     );
   }
   return (
-    <Screen header={header} footer={codeText !== null && <PairingTextCode codeText={codeText} />}>
+    <Screen
+      header={header}
+      toolbar={
+        hasPaired && (
+          <Notice kind="success" message={`Paired with ${formatList(pairedDeviceNames)}.`} />
+        )
+      }
+      footer={codeText !== null && <PairingTextCode codeText={codeText} />}
+    >
       <ScrollContent gap="lg">
         <Stack gap="xs">
           <Text role="heading" variant="headline" align="center">
@@ -64,9 +69,7 @@ export function PairDeviceScreen(): React.JSX.Element {
           </Text>
         </Stack>
         <PairingQrCode codeText={codeText} />
-        <Stack aria-live="polite">
-          <PairingProgress {...invitation} />
-        </Stack>
+        {!hasPaired && <WaitingIndicator codeText={codeText} />}
         <Notice
           kind="warning"
           icon={ShieldAlert}

@@ -16,7 +16,7 @@ export function PairingTextCode({ codeText }: { codeText: string }): React.JSX.E
   const copyCode = (): void => {
     clipboard.setText(codeText);
     setIsCopied(true);
-    showSnackbar({ message: 'Code copied' });
+    showSnackbar({ message: 'Code copied. Keep it private.' });
   };
 
   return (

@@ -1,5 +1,6 @@
 import { useDeviceServices } from '@covey/mobile/core';
 import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { getSyncErrorText, type SyncErrorText } from '../status/syncErrorText';
 import { useSyncService } from '../SyncProvider';
 
@@ -24,6 +25,7 @@ export function useInvitation(): Invitation {
     const controller = new AbortController();
     const onDeviceGranted = (deviceName: string): void => {
       haptics.playFeedback('success');
+      AccessibilityInfo.announceForAccessibility(`Paired with ${deviceName}`);
       setPairedDeviceNames((names) => [...names, deviceName]);
     };
     service

@@ -1,5 +1,8 @@
-import type { RecordType } from '@covey/domain';
-import type { RecordReader } from '../records';
+import { RECORD_TYPES, type RecordType } from '@covey/domain';
+import { DEPENDENT_RECORDS, type RecordReader } from '../records';
+
+const DEPENDENT_TYPES = Object.values(DEPENDENT_RECORDS).map(({ type }) => type);
+const INDEPENDENT_TYPES = RECORD_TYPES.filter((type) => !DEPENDENT_TYPES.includes(type));
 
 export interface PendingRecordKey {
   targetType: RecordType;
@@ -10,12 +13,19 @@ export function countPendingChanges(reader: RecordReader): number {
   return reader.countRecords('OutboxEntry');
 }
 
-export function listPendingRecordKeys(reader: RecordReader, limit: number): PendingRecordKey[] {
+function findKeys(reader: RecordReader, types: RecordType[], limit: number): PendingRecordKey[] {
   return reader.findRows('OutboxEntry', {
-    where: { targetType: { not: 'Attachment' } },
+    where: { targetType: { in: types } },
     select: ['targetType', 'targetId'],
     limit,
   }) as PendingRecordKey[];
+}
+
+/** Dependents come last, because a device purges a dependent that arrives under a purged parent. */
+export function listPendingRecordKeys(reader: RecordReader, limit: number): PendingRecordKey[] {
+  const independentKeys = findKeys(reader, INDEPENDENT_TYPES, limit);
+  if (independentKeys.length === limit) return independentKeys;
+  return [...independentKeys, ...findKeys(reader, DEPENDENT_TYPES, limit - independentKeys.length)];
 }
 
 export function findPendingAttachmentName(reader: RecordReader): string | null {

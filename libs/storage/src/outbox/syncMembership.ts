@@ -1,13 +1,16 @@
 import { DEFAULT_RECORDS, RECORD_TYPES, type FieldsOf } from '@covey/domain';
 import { listAttachmentNames } from '../attachments';
 import { countStoredRecords, listStoredRecordIds, resetSystemToDefaults } from '../payloads';
-import type { BatchRunner, RecordReader, RecordStore } from '../records';
+import {
+  runWritesInBatches,
+  type PendingWrite,
+  type RecordReader,
+  type RecordStore,
+} from '../records';
 import { setRequestedAttachmentNames, setUploadOffsets } from './attachmentTransferState';
 import { enqueueTarget, SYNC_STATE_ID } from './outboxEntries';
 import { clearPairedDevices } from './pairedDevices';
 import { saveSyncState, type SyncState } from './syncState';
-
-const ENTRIES_PER_BATCH = 2000;
 
 export interface SyncMembership {
   state: SyncState;
@@ -16,14 +19,16 @@ export interface SyncMembership {
   isJoining: boolean;
 }
 
-async function writeInBatches(
-  runBatch: BatchRunner,
-  ids: string[],
-  writeEntry: (id: string) => void,
-): Promise<void> {
-  for (let index = 0; index < ids.length; index += ENTRIES_PER_BATCH) {
-    await runBatch(() => ids.slice(index, index + ENTRIES_PER_BATCH).forEach(writeEntry));
-  }
+function listEnqueueWrites(store: RecordStore): PendingWrite[] {
+  const { database } = store;
+  return [
+    ...RECORD_TYPES.flatMap((type) =>
+      listStoredRecordIds(store, type).map((id) => () => enqueueTarget(database, type, id)),
+    ),
+    ...listAttachmentNames(store, { includesDeleted: true }).map(
+      (name) => () => enqueueTarget(database, 'Attachment', name),
+    ),
+  ];
 }
 
 /** Returns whether joining a group would send it any record beyond the defaults. */
@@ -36,33 +41,27 @@ export function enterSyncGroup(
   store: RecordStore,
   { state, device, isJoining }: SyncMembership,
 ): Promise<void> {
-  const { database } = store;
-  return store.runBulkTransaction(async (runBatch) => {
-    await runBatch(() => {
-      if (isJoining) resetSystemToDefaults(store);
-      saveSyncState(store, state);
-      store.createRecord('Device', device, state.deviceId);
-    });
-    for (const type of RECORD_TYPES) {
-      const ids = listStoredRecordIds(store, type);
-      await writeInBatches(runBatch, ids, (id) => enqueueTarget(database, type, id));
-    }
-    const names = listAttachmentNames(store, { includesDeleted: true });
-    await writeInBatches(runBatch, names, (name) => enqueueTarget(database, 'Attachment', name));
-  });
+  const saveMembership = (): void => {
+    if (isJoining) resetSystemToDefaults(store);
+    saveSyncState(store, state);
+    store.createRecord('Device', device, state.deviceId);
+  };
+  return runWritesInBatches(store, () => [saveMembership, ...listEnqueueWrites(store)]);
 }
 
 /** Clears the sync state, the outbox and the device list together. Content stays. */
 export function leaveSyncGroup(store: RecordStore): Promise<void> {
   const { database } = store;
-  return store.runBulkTransaction(async (runBatch) => {
-    const entryIds = store.findRows('OutboxEntry', { select: ['id'] }).map(({ id }) => id);
-    await writeInBatches(runBatch, entryIds, (id) => database.deleteRecord('OutboxEntry', id));
-    await runBatch(() => {
-      database.deleteRecord('SyncState', SYNC_STATE_ID);
-      clearPairedDevices(store);
-      setRequestedAttachmentNames(store, []);
-      setUploadOffsets(store, {});
-    });
-  });
+  const clearMembership = (): void => {
+    database.deleteRecord('SyncState', SYNC_STATE_ID);
+    clearPairedDevices(store);
+    setRequestedAttachmentNames(store, []);
+    setUploadOffsets(store, {});
+  };
+  return runWritesInBatches(store, () => [
+    clearMembership,
+    ...store
+      .findRows('OutboxEntry', { select: ['id'] })
+      .map((entry) => () => database.deleteRecord('OutboxEntry', entry.id)),
+  ]);
 }

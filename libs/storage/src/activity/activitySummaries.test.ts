@@ -53,6 +53,19 @@ it('counts only the messages sent during the absence', () => {
   expect(getSummary().channels).toMatchObject([{ name: 'System', messageCount: 2 }]);
 });
 
+it('counts hundreds of messages per channel', () => {
+  const errandsId = insertRecordAt('07:00', 'Channel', { name: 'Errands' }).id;
+  store.runTransaction(() => {
+    for (let index = 0; index < 600; index++) insertMessageAt('09:00');
+  });
+  insertMessageAt('10:00', errandsId);
+
+  expect(getSummary().channels).toMatchObject([
+    { name: 'System', messageCount: 600 },
+    { name: 'Errands', messageCount: 1 },
+  ]);
+});
+
 it('finds the first and the last missed message', () => {
   const messages = ['07:59', '08:00', '09:00', '10:59', '11:00'].map((time) =>
     insertMessageAt(time),

@@ -1,40 +1,14 @@
-import type { MemberSummary } from '@covey/domain';
 import { useAppNavigation, useDateFormatter, useLiveQuery, useToday } from '@covey/mobile/core';
 import { useMembers } from '@covey/mobile/member-ui';
-import {
-  Card,
-  getColorTones,
-  Gradient,
-  Icon,
-  radius,
-  Row,
-  spacing,
-  Text,
-  Touchable,
-  useTheme,
-} from '@covey/mobile/ui';
+import { Card, Icon, radius, Row, spacing, Text, Touchable } from '@covey/mobile/ui';
 import { countMembers, listFronterIds } from '@covey/storage';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { CurrentFronters } from './CurrentFronters';
 import { EmptyFront } from './EmptyFront';
 import { FrontCardActions } from './FrontCardActions';
+import { FronterGradient } from './FronterGradient';
 import { TodayBar } from './TodayBar';
-
-const MAX_GRADIENT_COLOR_COUNT = 3;
-
-function FronterGradient({ fronters }: { fronters: MemberSummary[] }): React.JSX.Element {
-  const theme = useTheme();
-  const tints = fronters
-    .slice(0, MAX_GRADIENT_COLOR_COUNT)
-    .map(({ color }) => getColorTones(color, theme).tint);
-  return (
-    <Gradient
-      direction="diagonal"
-      colors={tints.length > 1 ? tints : [...tints, theme.colors.surface]}
-    />
-  );
-}
 
 export function FrontCard(): React.JSX.Element {
   const navigation = useAppNavigation();

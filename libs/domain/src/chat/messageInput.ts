@@ -11,7 +11,7 @@ export const messageInputSchema = z
     attachment: RECORD_SCHEMAS.Message.shape.attachment,
   })
   .refine(({ text, attachment }) => text !== null || attachment !== null, {
-    message: 'Write a message first.',
+    error: 'Write a message first.',
     path: ['text'],
   });
 

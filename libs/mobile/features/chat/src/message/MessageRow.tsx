@@ -54,7 +54,12 @@ function MessageByline({
       >
         {author.name}
       </Text>
-      <Text variant="caption" tone="textSecondary" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="caption"
+        tone="textSecondary"
+        maxFontSizeMultiplier={1.4}
+        style={styles.details}
+      >
         {details.filter(Boolean).join(' · ')}
       </Text>
     </Row>
@@ -112,4 +117,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   avatar: { width: AVATAR_SIZE },
   name: { flexShrink: 1 },
+  details: { flexShrink: 0 },
 }));

@@ -45,21 +45,19 @@ export function MemberCard({ memberId, isFronting = false }: MemberCardProps): R
       />
       <Row gap="md" style={styles.content}>
         <MemberAvatar member={member} size={46} hasRing={isFronting} />
-        <Stack isFlexible>
-          <Text weight="semibold" numberOfLines={2} style={styles.text}>
-            {member.name}
-          </Text>
-          {member.pronouns !== null && (
-            <Text variant="caption" tone="textSecondary" numberOfLines={1} style={styles.text}>
-              {member.pronouns}
+        <Row isFlexible isWrapping gap="xs" justify="space-between">
+          <Stack style={styles.names}>
+            <Text weight="semibold" numberOfLines={2} style={styles.text}>
+              {member.name}
             </Text>
-          )}
-        </Stack>
-        {firstRole !== undefined && (
-          <Row style={styles.role}>
-            <Badge label={firstRole} color={member.color} />
-          </Row>
-        )}
+            {member.pronouns !== null && (
+              <Text variant="caption" tone="textSecondary" numberOfLines={1} style={styles.text}>
+                {member.pronouns}
+              </Text>
+            )}
+          </Stack>
+          {firstRole !== undefined && <Badge label={firstRole} color={member.color} />}
+        </Row>
         <Icon icon={ChevronRight} size={18} tone="textSecondary" />
       </Row>
     </Card>
@@ -71,5 +69,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
   // Keeps a name in a right-to-left script beside its avatar.
   text: { textAlign: 'left' },
-  role: { maxWidth: '30%' },
+  names: { maxWidth: '100%' },
 });

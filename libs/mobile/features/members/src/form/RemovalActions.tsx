@@ -14,7 +14,7 @@ export function RemovalActions({ memberId }: { memberId: string }): React.JSX.El
   const memberTerm = useMemberTerm();
   const { name, archived, deleted } = useMember(memberId);
   const isFronting = useLiveQuery(listFronterIds).includes(memberId);
-  const frontWarning = isFronting ? ` Either way, ${name} leaves the front.` : '';
+  const frontWarning = isFronting ? ' Either way, their front ends now.' : '';
 
   // Unlike `leaveForm`, `goBack` asks before it discards unsaved edits.
   const archiveAndLeave = (): void => {

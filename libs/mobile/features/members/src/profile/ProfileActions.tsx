@@ -7,8 +7,9 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import LogOut from 'lucide-react-native/icons/log-out';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import { StyleSheet, View } from 'react-native';
 
-const MAX_BUTTON_NAME_LENGTH = 12;
+const MAX_BUTTON_NAME_LENGTH = 20;
 
 function FrontButton({ member: { id, name } }: { member: Member }): React.JSX.Element {
   const runCommand = useCommand();
@@ -24,7 +25,6 @@ function FrontButton({ member: { id, name } }: { member: Member }): React.JSX.El
 
   return (
     <Button
-      isFlexible
       label={isFronting ? 'End front' : switchLabel}
       icon={isFronting ? LogOut : ArrowLeftRight}
       onPress={toggleFront}
@@ -51,17 +51,23 @@ export function ProfileActions({ member }: { member: Member }): React.JSX.Elemen
 
   if (member.archived) return <ArchivedNotice member={member} />;
   return (
-    <Row gap="sm" align="stretch" isWrapping>
-      <FrontButton member={member} />
+    <Row gap="sm" isWrapping>
+      <View style={styles.action}>
+        <FrontButton member={member} />
+      </View>
       {!member.isCustomFront && (
-        <Button
-          isFlexible
-          variant="secondary"
-          label="Leave a note"
-          icon={PenLine}
-          onPress={() => navigation.navigate('NoteForm', { memberId: member.id })}
-        />
+        <View style={styles.action}>
+          <Button
+            variant="secondary"
+            label="Leave a note"
+            icon={PenLine}
+            onPress={() => navigation.navigate('NoteForm', { memberId: member.id })}
+          />
+        </View>
       )}
     </Row>
   );
 }
+
+// Sized by its label, so the buttons stack before a label has to wrap.
+const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });

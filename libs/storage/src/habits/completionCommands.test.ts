@@ -1,10 +1,11 @@
 import { getHabitCompletionId } from '@covey/domain';
 import { insertTestRecord } from '@covey/test/storage/buildTestRecord';
 import { createTestStore, TestClock } from '@covey/test/storage/createTestStore';
-import { deleteRecord, runUndoable } from '../records';
+import { deleteRecord } from '../records';
 import {
   markHabitDone,
   markHabitNotDone,
+  restoreDayCompletions,
   setCompletionMember,
   setCompletionTime,
 } from './completionCommands';
@@ -121,13 +122,16 @@ describe('markHabitNotDone', () => {
 
     expect(listCompletions()).toEqual([]);
   });
+});
 
-  it('restores the original member and time on undo', () => {
-    insertCompletion(atlas.id);
+describe('restoreDayCompletions', () => {
+  it('replaces a later check with the original member and time', () => {
+    const completion = insertCompletion(atlas.id);
     clock.setTime(AFTERNOON);
-    const undoCommand = runUndoable(store, () => markHabitNotDone(store, habit.id, TODAY));
+    markHabitNotDone(store, habit.id, TODAY);
+    markHabitDone(store, habit.id, TODAY);
 
-    undoCommand();
+    restoreDayCompletions(store, [completion]);
 
     expect(listCompletions()).toMatchObject([{ memberId: atlas.id, completedAt: MORNING }]);
   });

@@ -2,6 +2,7 @@ import {
   assertCompletionTime,
   getHabitCompletionId,
   getLocalDate,
+  getRecordFields,
   selectCreditedMemberId,
   ValidationError,
   type FieldsOf,
@@ -49,6 +50,19 @@ export function markHabitNotDone(store: RecordStore, habitId: string, date: stri
   store.runTransaction(() => {
     for (const { id } of listDayCompletions(store, habitId, date)) {
       deleteRecord(store, 'HabitCompletion', id);
+    }
+  });
+}
+
+/** Undoes `markHabitNotDone`. It replaces a later check, which would record the day twice. */
+export function restoreDayCompletions(
+  store: RecordStore,
+  completions: readonly HabitCompletion[],
+): void {
+  store.runTransaction(() => {
+    for (const { habitId, date } of completions) markHabitNotDone(store, habitId, date);
+    for (const completion of completions) {
+      createCompletion(store, getRecordFields<'HabitCompletion'>(completion));
     }
   });
 }

@@ -1,7 +1,12 @@
 import type { Habit } from '@covey/domain';
-import { useDeviceServices } from '@covey/mobile/core';
+import { useDeviceServices, useRecordStore } from '@covey/mobile/core';
 import { useCommand, useShowSnackbar } from '@covey/mobile/ui';
-import { markHabitDone, markHabitNotDone } from '@covey/storage';
+import {
+  listDayCompletions,
+  markHabitDone,
+  markHabitNotDone,
+  restoreDayCompletions,
+} from '@covey/storage';
 
 interface HabitDayActions {
   markDone: () => void;
@@ -10,20 +15,25 @@ interface HabitDayActions {
 
 export function useHabitDayActions(habit: Habit, date: string): HabitDayActions {
   const { haptics } = useDeviceServices();
+  const reader = useRecordStore();
   const runCommand = useCommand();
   const showSnackbar = useShowSnackbar();
 
-  return {
-    markDone: () => {
-      if (!runCommand((store) => markHabitDone(store, habit.id, date))) return;
-      haptics.playFeedback('success');
-      // Undoing an earlier uncheck now would record the day twice.
-      showSnackbar(null);
-    },
-    markNotDone: () => {
-      runCommand((store) => markHabitNotDone(store, habit.id, date), {
-        undoMessage: `${habit.name} unchecked`,
-      });
-    },
+  const markDone = (): void => {
+    if (!runCommand((store) => markHabitDone(store, habit.id, date))) return;
+    haptics.playFeedback('success');
   };
+
+  const markNotDone = (): void => {
+    const completions = listDayCompletions(reader, habit.id, date);
+    if (!runCommand((store) => markHabitNotDone(store, habit.id, date))) return;
+    const restoreDay = (): boolean =>
+      runCommand((store) => restoreDayCompletions(store, completions));
+    showSnackbar({
+      message: `${habit.name} unchecked`,
+      action: { label: 'Undo', onPress: restoreDay },
+    });
+  };
+
+  return { markDone, markNotDone };
 }

@@ -1,6 +1,6 @@
 import { isHabitDue, parseLocalDate, type Habit } from '@covey/domain';
 import { formatNumber, useDateFormatter, useToday } from '@covey/mobile/core';
-import { radius, Text, Touchable, useColorTones, useOpenSheet } from '@covey/mobile/ui';
+import { radius, Text, Touchable, useColorTones, useOpenSheet, useTheme } from '@covey/mobile/ui';
 import { StyleSheet, View } from 'react-native';
 import { HabitDaySheet } from './HabitDaySheet';
 
@@ -21,7 +21,10 @@ export function CalendarDay(props: CalendarDayProps): React.JSX.Element {
   const { formatDate } = useDateFormatter();
   const tones = useColorTones(habit.color);
   const openSheet = useOpenSheet();
+  const { colors } = useTheme();
   const isFuture = date > today;
+  // A ring in the habit's color could be mistaken for a completion.
+  const todayBorderColor = isDone ? tones.solid : colors.outline;
 
   return (
     <Touchable
@@ -35,7 +38,7 @@ export function CalendarDay(props: CalendarDayProps): React.JSX.Element {
         style={[
           styles.day,
           isDone && { backgroundColor: tones.strongTint },
-          date === today && { borderWidth: 2, borderColor: tones.solid },
+          date === today && { borderWidth: 2, borderColor: todayBorderColor },
         ]}
       >
         <Text

@@ -1,7 +1,7 @@
 import { parseLocalDate, type HabitCompletion } from '@covey/domain';
 import { useNow } from '@covey/mobile/core';
 import { MemberField } from '@covey/mobile/member-ui';
-import { DateTimeField, useCommand } from '@covey/mobile/ui';
+import { DateTimeField, useCloseSheet, useCommand } from '@covey/mobile/ui';
 import { setCompletionMember, setCompletionTime } from '@covey/storage';
 import { endOfDay } from 'date-fns/endOfDay';
 import { min as getEarliestDate } from 'date-fns/min';
@@ -17,9 +17,14 @@ export function CompletionFields({
 }): React.JSX.Element {
   const now = useNow();
   const runCommand = useCommand();
+  const closeSheet = useCloseSheet();
   const dayStart = parseLocalDate(completion.date);
-  const saveTime = (completedAt: string | null): boolean =>
+  const saveTime = (completedAt: string): boolean =>
     runCommand((store) => setCompletionTime(store, completion.id, completedAt));
+  const clearTime = (): boolean =>
+    runCommand((store) => setCompletionTime(store, completion.id, null), {
+      undoMessage: 'Time removed',
+    });
 
   return (
     <>
@@ -40,7 +45,7 @@ export function CompletionFields({
         minimumDate={dayStart}
         maximumDate={endOfDay(dayStart)}
         onChange={saveTime}
-        onClear={() => saveTime(null)}
+        onClear={() => closeSheet(clearTime)}
       />
     </>
   );

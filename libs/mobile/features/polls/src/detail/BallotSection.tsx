@@ -3,9 +3,14 @@ import { CheckIndicator, Row, Section, Stack, Text, Touchable } from '@covey/mob
 import { useOptionCardStyles } from './useOptionCardStyles';
 import type { Voting } from './useVoting';
 
-const NAMED_HINT = 'You’ll see the results once you’ve voted.';
-const ANONYMOUS_HINT =
-  'Results show counts only, once you’ve voted. If you voted before, this vote replaces that one.';
+function getBallotHint(poll: Poll, { votedOptionIds }: Voting): string {
+  if (poll.anonymous) {
+    return 'You’ll see the counts once you’ve voted. If you voted before, this vote replaces that one.';
+  }
+  return votedOptionIds.length > 0
+    ? 'This replaces your earlier vote.'
+    : 'You’ll see the results once you’ve voted.';
+}
 
 export function BallotSection({ poll, voting }: { poll: Poll; voting: Voting }): React.JSX.Element {
   const styles = useOptionCardStyles();
@@ -37,7 +42,7 @@ export function BallotSection({ poll, voting }: { poll: Poll; voting: Voting }):
         </Stack>
       </Section>
       <Text variant="caption" tone="textSecondary">
-        {poll.anonymous ? ANONYMOUS_HINT : NAMED_HINT}
+        {getBallotHint(poll, voting)}
       </Text>
     </>
   );

@@ -7,6 +7,7 @@ import {
   ProgressBar,
   Row,
   Section,
+  spacing,
   Stack,
   Text,
   useTheme,
@@ -49,8 +50,8 @@ function OptionResultCard({ option, isVoted }: OptionResultCardProps): React.JSX
 
   return (
     <View accessible role="listitem" style={[cardStyles.card, isVoted && cardStyles.highlighted]}>
-      <Row gap="md">
-        <Row isFlexible gap="sm">
+      <Row justify="space-between" isWrapping style={styles.heading}>
+        <Row gap="sm" style={styles.label}>
           <Text weight="semibold" style={styles.label}>
             {option.label}
           </Text>
@@ -60,7 +61,7 @@ function OptionResultCard({ option, isVoted }: OptionResultCardProps): React.JSX
             </View>
           )}
         </Row>
-        <Text variant="bodySmall" weight="semibold" align="right" style={styles.count}>
+        <Text variant="bodySmall" weight="semibold">
           {formatCount(option.voteCount, 'vote')} · {Math.round(option.fraction * 100)}%
         </Text>
       </Row>
@@ -94,4 +95,7 @@ export function ResultsSection({
   );
 }
 
-const styles = StyleSheet.create({ label: { flexShrink: 1 }, count: { maxWidth: '50%' } });
+const styles = StyleSheet.create({
+  heading: { columnGap: spacing.md },
+  label: { flexShrink: 1, minWidth: 0 },
+});

@@ -8,6 +8,7 @@ import { ValidationError } from '@covey/domain';
 import { useAuthentication } from '@covey/mobile/core';
 import {
   Button,
+  LongTaskScreen,
   ModalHeader,
   Notice,
   Screen,
@@ -15,12 +16,12 @@ import {
   useFormSubmit,
   useGoBack,
   useSchemaForm,
+  useLongTask,
 } from '@covey/mobile/ui';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import { PassphraseField } from '../PassphraseField';
-import { TaskProgressStep } from '../TaskProgressStep';
-import { useBackupTask } from '../useBackupTask';
+import { useBackupDependencies } from '../useBackupDependencies';
 
 export function NewPassphraseStep({
   onCreated,
@@ -29,25 +30,26 @@ export function NewPassphraseStep({
 }): React.JSX.Element {
   const goBack = useGoBack();
   const authenticateUser = useAuthentication();
-  const { progress, runTask, cancelTask } = useBackupTask();
+  const dependencies = useBackupDependencies();
+  const task = useLongTask();
   const form = useSchemaForm(newPassphraseInputSchema, { passphrase: '', confirmation: '' });
 
   const { submitForm, errorMessage } = useFormSubmit(form, async (input) => {
     if (!(await authenticateUser('Unlock to create a backup'))) {
       throw new ValidationError('App lock is on, so you need to unlock to create a backup.');
     }
-    await runTask(async (dependencies, options) => {
+    await task.runTask(async (options) => {
       onCreated(await createBackup(dependencies, input, options));
     });
   });
 
-  if (progress !== null) {
+  if (task.isRunning) {
     return (
-      <TaskProgressStep
+      <LongTaskScreen
         icon={Lock}
         title="Encrypting your backup"
-        fraction={progress}
-        onCancel={cancelTask}
+        message="Keep Covey open until this finishes."
+        task={task}
       />
     );
   }

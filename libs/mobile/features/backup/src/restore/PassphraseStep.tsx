@@ -1,18 +1,19 @@
 import { passphraseInputSchema, previewBackup, type BackupPreview } from '@covey/backup';
 import {
   Button,
+  LongTaskScreen,
   Notice,
   Screen,
   ScrollContent,
   Section,
   useFormSubmit,
   useSchemaForm,
+  useLongTask,
 } from '@covey/mobile/ui';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { BackupFileCard } from '../BackupFileCard';
 import { PassphraseField } from '../PassphraseField';
-import { TaskProgressStep } from '../TaskProgressStep';
-import { useBackupTask } from '../useBackupTask';
+import { useBackupDependencies } from '../useBackupDependencies';
 import { toValidationError } from './restoreErrors';
 import type { BackupSelection } from './useBackupPicker';
 
@@ -27,12 +28,13 @@ export function PassphraseStep({
   onChangeFile,
   onOpened,
 }: PassphraseStepProps): React.JSX.Element {
-  const { progress, runTask, cancelTask } = useBackupTask();
+  const dependencies = useBackupDependencies();
+  const task = useLongTask();
   const form = useSchemaForm(passphraseInputSchema, { passphrase: '' });
 
   const { submitForm, errorMessage } = useFormSubmit(form, async (input) => {
     try {
-      await runTask(async (dependencies, options) => {
+      await task.runTask(async (options) => {
         onOpened(await previewBackup(dependencies, file, input, options));
       });
     } catch (error) {
@@ -40,13 +42,13 @@ export function PassphraseStep({
     }
   });
 
-  if (progress !== null) {
+  if (task.isRunning) {
     return (
-      <TaskProgressStep
+      <LongTaskScreen
         icon={LockOpen}
         title="Checking your backup"
-        fraction={progress}
-        onCancel={cancelTask}
+        message="Keep Covey open until this finishes."
+        task={task}
       />
     );
   }

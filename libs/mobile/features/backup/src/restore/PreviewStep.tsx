@@ -1,11 +1,18 @@
 import { restoreBackup, type BackupPreview, type RestoreMode } from '@covey/backup';
 import { useDeviceServices, useDeviceSetting, useRecordStore } from '@covey/mobile/core';
-import { Button, Notice, Screen, ScrollContent, useAction } from '@covey/mobile/ui';
+import {
+  Button,
+  LongTaskScreen,
+  Notice,
+  Screen,
+  ScrollContent,
+  useAction,
+  useLongTask,
+} from '@covey/mobile/ui';
 import { hasContentToMerge } from '@covey/storage';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
-import { TaskProgressStep } from '../TaskProgressStep';
-import { useBackupTask } from '../useBackupTask';
+import { useBackupDependencies } from '../useBackupDependencies';
 import { BackupContentsCard } from './BackupContentsCard';
 import { RestoreModeSection } from './RestoreModeSection';
 import { useReplaceConfirmation } from './useReplaceConfirmation';
@@ -27,7 +34,8 @@ export function PreviewStep({ preview, onRestored }: PreviewStepProps): React.JS
   const { haptics } = useDeviceServices();
   const [, setLastBackupAt] = useDeviceSetting('lastBackupAt');
   const confirmReplace = useReplaceConfirmation(preview);
-  const { progress, runTask, cancelTask } = useBackupTask();
+  const dependencies = useBackupDependencies();
+  const task = useLongTask();
   const [hasContent] = useState(() => hasContentToMerge(store));
   const [mode, setMode] = useState<RestoreMode>('merge');
   const [hasFailed, setHasFailed] = useState(false);
@@ -35,21 +43,23 @@ export function PreviewStep({ preview, onRestored }: PreviewStepProps): React.JS
   const [startRestore] = useAction(async () => {
     if (mode === 'replace' && !(await confirmReplace())) return;
     setHasFailed(false);
-    await runTask(async (dependencies, options) => {
-      await restoreBackup(dependencies, preview, mode, options);
-      onRestored();
-      haptics.playFeedback('success');
-      if (!hasContent) setLastBackupAt(preview.createdAt);
-    }).catch(() => setHasFailed(true));
+    await task
+      .runTask(async (options) => {
+        await restoreBackup(dependencies, preview, mode, options);
+        onRestored();
+        haptics.playFeedback('success');
+        if (!hasContent) setLastBackupAt(preview.createdAt);
+      })
+      .catch(() => setHasFailed(true));
   });
 
-  if (progress !== null) {
+  if (task.isRunning) {
     return (
-      <TaskProgressStep
+      <LongTaskScreen
         icon={ArchiveRestore}
         title="Restoring your backup"
-        fraction={progress}
-        onCancel={cancelTask}
+        message="Keep Covey open until this finishes."
+        task={task}
       />
     );
   }

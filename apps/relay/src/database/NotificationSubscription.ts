@@ -14,7 +14,7 @@ const RECONNECT_DELAY_MS = 1000;
 export class NotificationSubscription {
   private readonly listeners = new Set<StoreListener>();
   private client: Client | undefined;
-  private reconnectTimer: NodeJS.Timeout | undefined;
+  private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
 
   constructor(

@@ -13,7 +13,7 @@ export class GroupSockets {
   private readonly server = new WebSocketServer({ noServer: true, maxPayload: MAX_MESSAGE_BYTES });
   private readonly socketsByGroupId = new Map<string, Set<WebSocket>>();
   private readonly socketsAwaitingPong = new WeakSet<WebSocket>();
-  private readonly pingTimer: NodeJS.Timeout;
+  private readonly pingTimer: ReturnType<typeof setInterval>;
   private readonly unsubscribe: () => void;
 
   constructor(store: EnvelopeStore) {

@@ -18,6 +18,7 @@ import { InMemoryEngine } from '../fakes/InMemoryEngine';
 import { createFakeImageEncoder } from './createFakeImageEncoder';
 
 const FIXED_TIME = '2027-01-01T00:00:00.000Z';
+const CHOICES = { ...DEFAULT_IMPORT_CHOICES, endsStaleSessions: false };
 const CONTENT_TYPES = RECORD_TYPES.filter((type) => type !== 'Device' && type !== 'MemberAlias');
 
 export interface Inspection {
@@ -56,7 +57,7 @@ export async function inspectFiles(files: FileSystem, paths: string[]): Promise<
   const warnings: Inspection['warnings'] = [];
   for (const path of paths) {
     const [source] = await readImportFile(files, path);
-    const preview = await previewImport(store, source, DEFAULT_IMPORT_CHOICES);
+    const preview = await previewImport(store, source, CHOICES);
     const report = await applyImport(preview, options);
     format ??= source.format;
     warnings.push(...report.warnings.map((warning) => ({ format: source.format, ...warning })));

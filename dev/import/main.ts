@@ -7,7 +7,7 @@ import { inspectFiles } from './inspectFiles';
 async function printInspection(pathArguments: string[]): Promise<void> {
   if (pathArguments.length === 0) throw new Error('Usage: npm run -s import:inspect -- FILE...');
   // npm runs a script in the package root, and puts the caller's directory in INIT_CWD.
-  const paths = pathArguments.map((path) => resolve(process.env.INIT_CWD ?? '', path));
+  const paths = pathArguments.map((path) => resolve(String(process.env.INIT_CWD ?? ''), path));
   const workDirectory = mkdtempSync(join(tmpdir(), 'covey-import-'));
   try {
     const inspection = await inspectFiles(new NodeFileSystem(workDirectory), paths);

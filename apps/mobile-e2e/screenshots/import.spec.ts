@@ -12,18 +12,12 @@ import {
   confirmImport,
   openImport,
   SIMPLY_PLURAL_EXPORT,
+  suspendFileOperation,
 } from '../support/importSteps';
 
 async function captureStep(app, heading, name) {
   await expect(app.getByRole('heading', heading)).toBeVisible();
   await app.captureScreen(name);
-}
-
-/** Makes a file operation hang, so that a progress screen stays. */
-function suspendFileOperation(app, methodName) {
-  return app.page.evaluate((name) => {
-    window.coveyPreview.files[name] = () => new Promise(() => undefined);
-  }, methodName);
 }
 
 test.beforeEach(async ({ app }) => {
@@ -61,7 +55,7 @@ test('import', async ({ app }) => {
   await chooseImportFile(app, AVATAR_ZIP, 'Change file');
   await expect(app.getByText('Avatars')).toBeVisible();
   await app.captureScreen('import-avatars');
-  await suspendFileOperation(app, 'moveFile');
+  await suspendFileOperation(app, 'getFileSize');
   await app.pressButton('Import');
   await captureStep(app, 'Importing', 'import-progress');
 });
@@ -91,7 +85,7 @@ test('import of unusual files', async ({ app }) => {
   await expect(app.getByRole('switch', /Include scrambled chat/)).toBeVisible();
   await app.captureScreen('import-encrypted-chat');
 
-  await suspendFileOperation(app, 'readBytes');
+  await suspendFileOperation(app, 'getFileSize');
   await chooseImportFile(app, SIMPLY_PLURAL_EXPORT, 'Change file');
   await captureStep(app, 'Reading your file', 'import-reading');
 });
@@ -104,7 +98,7 @@ test('export', async ({ app }) => {
 
   await app.pressButton('Done');
   await app.pressButton('Export to another app');
-  await suspendFileOperation(app, 'writeBytes');
+  await suspendFileOperation(app, 'deletePath');
   await app.pressButton('Export everything');
   await captureStep(app, 'Exporting', 'export-progress');
 });

@@ -50,9 +50,20 @@ export async function confirmImport(app: PreviewApp): Promise<void> {
   await expect(app.getByRole('heading', 'Import done')).toBeVisible();
 }
 
-/** Returns a file that takes long enough to import for a test to stop it. */
-export function buildLongExport(): object {
-  return buildSimplyPluralExport(
-    buildChatCollections(Array.from({ length: 40_000 }, () => ({ message: 'Hello' }))),
-  );
+/** Holds every call of a file operation, and resolves to the function that releases them. */
+export async function suspendFileOperation(
+  app: PreviewApp,
+  methodName: 'getFileSize' | 'deletePath',
+): Promise<() => Promise<void>> {
+  const resumeHandle = await app.page.evaluateHandle((name) => {
+    const { files } = window.coveyPreview;
+    const runOperation = files[name].bind(files);
+    const resumeTarget = new EventTarget();
+    const resumption = new Promise((resolve) => resumeTarget.addEventListener('resume', resolve));
+    Object.assign(files, {
+      [name]: (path: string) => resumption.then<unknown>(() => runOperation(path)),
+    });
+    return resumeTarget;
+  }, methodName);
+  return () => resumeHandle.evaluate((target) => void target.dispatchEvent(new Event('resume')));
 }

@@ -122,6 +122,7 @@ describe('a file saved again', () => {
   it.each([
     ['a byte-order mark', `\ufeff${JSON.stringify(content)}`],
     ['CRLF line ends', JSON.stringify(content, null, 2).replaceAll('\n', '\r\n')],
+    ['decomposed accents', JSON.stringify(content).normalize('NFD')],
     ['tab indentation', JSON.stringify(content, null, '\t')],
     ['another key order', JSON.stringify(content, reverseKeys)],
   ])('gives the same records with %s', async (_, text) => {

@@ -17,13 +17,16 @@ it('derives memberships from group_id and ignores a dangling one', async () => {
   ]);
 });
 
-it('takes the UTC date of a birthday', async () => {
-  const importer = new TestImporter();
-  setTimeZone('America/Los_Angeles');
+it.each(['1999-05-04T00:00:00.000Z', '1999-05-03T20:00:00-04:00'])(
+  'takes the UTC date of the birthday %s',
+  async (birthday) => {
+    const importer = new TestImporter();
+    setTimeZone('America/Los_Angeles');
 
-  await importer.importFile({
-    tuppers: [{ id: 1, name: 'Ash', birthday: '1999-05-04T00:00:00.000Z' }],
-  });
+    await importer.importFile({
+      tuppers: [{ id: 1, name: 'Ash', birthday }],
+    });
 
-  expect(importer.getFieldValues('Ash')).toEqual({ Birthday: '1999-05-04' });
-});
+    expect(importer.getFieldValues('Ash')).toEqual({ Birthday: '1999-05-04' });
+  },
+);

@@ -15,7 +15,8 @@ export interface ImportChoices {
 
 export const DEFAULT_IMPORT_CHOICES: ImportChoices = {
   combinesMatchedMembers: true,
-  endsStaleSessions: false,
+  // Left open, such a session would count every day since the export as fronting.
+  endsStaleSessions: true,
   includesEncryptedMessages: false,
 };
 

@@ -77,6 +77,14 @@ it('keeps a stale session whose start is the last activity', async () => {
   expect(importer.listRecords('FrontSession')).toMatchObject([{ end: '2026-03-01T09:01:00.000Z' }]);
 });
 
+it('does not end a session that an earlier import kept open', async () => {
+  await importFronts([buildFrontRow('ash', 9)], { endsStaleSessions: false });
+
+  await importFronts([buildFrontRow('ash', 9)], { endsStaleSessions: true });
+
+  expect(importer.describeSessions()).toEqual(['Ash 9-open']);
+});
+
 it('does not call the open session of a recent file stale', async () => {
   const report = await importFronts([
     { ...buildFrontRow('ash', 9), startTime: Date.parse(TEST_START_TIME) - 1000 },

@@ -1,9 +1,11 @@
-import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { WarningCode } from '../report/warningTexts';
 import type { SourceSession } from '../source/SourceData';
 import type { NormalizerContext } from './NormalizerContext';
 
 export const OPEN_END = Infinity;
+
+const STALE_FILE_AGE_MS = 30 * millisecondsInDay;
 
 export interface RepairedSession extends Pick<
   SourceSession,
@@ -51,18 +53,17 @@ function resolveOverlaps({ warnings }: NormalizerContext, sessions: RepairedSess
   }
 }
 
-/** Reports the sessions that a file older than a week leaves open, and ends them if so chosen. */
+/** Reports the sessions that an old file leaves open, and ends them if so chosen. */
 function resolveStaleSessions(context: NormalizerContext, sessions: RepairedSession[]): void {
   const { lastActivityTime: endTime, reader } = context;
-  if (endTime === null || context.now - endTime < millisecondsInWeek) return;
+  if (endTime === null || context.now - endTime < STALE_FILE_AGE_MS) return;
 
-  const staleSessions = sessions.filter(({ id, end }) => {
-    if (end !== OPEN_END) return false;
-    return (
-      reader.getRow('FrontSession', context.getRecordId('FrontSession', id), ['isOpen'])?.isOpen ??
-      true
-    );
-  });
+  // A session that an earlier import left open is open by the user's choice.
+  const staleSessions = sessions.filter(
+    ({ id, end }) =>
+      end === OPEN_END &&
+      reader.getRow('FrontSession', context.getRecordId('FrontSession', id), []) === null,
+  );
   if (staleSessions.length === 0) return;
 
   const memberNames = staleSessions.map(({ memberId }) => context.members.getName(memberId));

@@ -6,6 +6,7 @@ it.each([
   ['integer milliseconds', TIME, TIME],
   ['fractional milliseconds', TIME + 0.5, TIME + 0.5],
   ['milliseconds in a string', String(TIME), TIME],
+  ['seconds', TIME / 1000, TIME],
   ['ISO without a fraction', '2026-03-01T09:30:00Z', TIME],
   ['ISO with one fraction digit', '2026-03-01T09:30:00.5Z', TIME + 500],
   ['ISO with microseconds', '2026-03-01T09:30:00.123500Z', TIME + 123.5],

@@ -6,8 +6,13 @@ const DECIMAL_PATTERN = /^\d+(\.\d+)?$/;
 const ISO_PATTERN =
   /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(\.\d+)?)? ?(Z|[+-]\d\d(?::?\d\d)?)?$/;
 
+/** Ten digits are seconds: as milliseconds they would lie in early 1970. */
+function parseEpochNumber(value: number): number {
+  return value >= 1e9 && value < 1e10 ? value * 1000 : value;
+}
+
 function parseTimeText(text: string): number {
-  if (DECIMAL_PATTERN.test(text)) return Number(text);
+  if (DECIMAL_PATTERN.test(text)) return parseEpochNumber(Number(text));
   const [, date, time = '00:00', fraction = '0', zone = 'Z'] = ISO_PATTERN.exec(text) ?? [];
   if (date === undefined) return NaN;
   return parseISO(`${date}T${time}${zone}`).getTime() + Number(`${fraction}e3`);
@@ -19,7 +24,7 @@ function parseFirebaseTime(value: JsonObject): number {
 }
 
 function convertToMilliseconds(value: unknown): number {
-  if (typeof value === 'number') return value;
+  if (typeof value === 'number') return parseEpochNumber(value);
   if (typeof value === 'string') return parseTimeText(value.trim());
   return isJsonObject(value) ? parseFirebaseTime(value) : NaN;
 }

@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { readArray, readObject } from './jsonValues';
 import { parseTimestamp } from './parseTimestamp';
 
+// Most values are ids, and `normalize` is a slow platform call on Hermes.
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+
 // Control characters and lone surrogates are invisible and take six bytes each in JSON, which
 // would let text within the character limits exceed the sync payload limit.
 const UNPRINTABLE_PATTERN = /[^\t\n\r\u0020-\ud7ff\ue000-\u{10ffff}]/gu;
@@ -11,7 +14,9 @@ const UNPRINTABLE_PATTERN = /[^\t\n\r\u0020-\ud7ff\ue000-\u{10ffff}]/gu;
 export function readText(value: unknown): string | null {
   if (typeof value === 'number' || typeof value === 'boolean') return String(value);
   if (typeof value !== 'string') return null;
-  const text = value.replace(UNPRINTABLE_PATTERN, '');
+  const text = PRINTABLE_ASCII_PATTERN.test(value)
+    ? value
+    : value.replace(UNPRINTABLE_PATTERN, '').normalize();
   return text.trim() === '' ? null : text;
 }
 

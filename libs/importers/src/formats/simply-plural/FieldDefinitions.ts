@@ -26,14 +26,13 @@ const definitionSchema = z.object({
   name: optionalText,
   type: optionalNumber,
   /** A lexicographic rank, or a number in the legacy definitions. */
-  order: z.union([z.string(), z.number()]).catch(''),
+  order: optionalText,
 });
 
 type Definition = z.output<typeof definitionSchema>;
 
 function compareOrder({ order: first }: Definition, { order: second }: Definition): number {
-  if (typeof first === 'number' && typeof second === 'number') return first - second;
-  return compareStrings(String(first), String(second));
+  return Number(first) - Number(second) || compareStrings(first ?? '', second ?? '');
 }
 
 /** Resolves the keys of members' `info` maps, which changed twice in the format's history. */
@@ -85,7 +84,7 @@ export class FieldDefinitions {
   /** Returns null if `key` is the id of a deleted definition rather than a label. */
   private addLabelDefinition(key: string): Definition | null {
     if (GENERATED_ID_PATTERN.test(key)) return null;
-    const definition = { _id: key, oid: null, name: readText(key), type: null, order: '' };
+    const definition = { _id: key, oid: null, name: readText(key), type: null, order: null };
     this.definitions.push(definition);
     return definition;
   }

@@ -1,4 +1,4 @@
-import { formatList, useDateFormatter, useMemberTerm } from '@covey/mobile/core';
+import { formatList, useDateFormatter } from '@covey/mobile/core';
 import { accentColors, ListCard, ListRow, Section, SwitchRow, Text } from '@covey/mobile/ui';
 import Clock from 'lucide-react-native/icons/clock';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
@@ -13,7 +13,6 @@ export function ChoicesSection({
   changeChoices,
   addAvatars,
 }: AdjustablePreview): React.JSX.Element | null {
-  const memberTerm = useMemberTerm();
   const { formatDate } = useDateFormatter();
   const { matchedMemberNames, staleFront, encryptedMessageSamples } = report;
   const isSimplyPlural = source.format === 'simply-plural';
@@ -38,7 +37,7 @@ export function ChoicesSection({
         )}
         {matchedMemberNames.length > 0 && (
           <SwitchRow
-            title={`Combine matching ${memberTerm.plural}`}
+            title="Combine matches"
             subtitle={`${formatList(matchedMemberNames)} came from another app already. Turn this off for separate profiles.`}
             icon={Merge}
             iconColor={accentColors.emerald}

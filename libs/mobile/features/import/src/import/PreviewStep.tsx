@@ -46,7 +46,9 @@ export function PreviewStep({
         {errorMessage !== null && <Notice kind="error" message={errorMessage} />}
         <ContentsCard source={source} report={report} />
         <ChoicesSection {...adjustablePreview} />
-        <WarningSection title="Adjusted to fit" kind="repaired" warnings={report.warnings} />
+        {report.hasChanges && (
+          <WarningSection title="Adjusted to fit" kind="repaired" warnings={report.warnings} />
+        )}
         <WarningSection title="Left out" kind="omitted" warnings={report.warnings} />
       </ScrollContent>
     </Screen>

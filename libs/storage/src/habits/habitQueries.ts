@@ -7,6 +7,8 @@ import {
 } from '@covey/domain';
 import type { RecordReader } from '../records';
 
+const COMPLETION_ORDER = { completedAt: 'asc', id: 'asc' } as const;
+
 export interface DailyHabit extends Habit {
   isDue: boolean;
   /** The day is done if there is any. Two devices can each add one. */
@@ -37,7 +39,7 @@ export function listDayCompletions(
 ): HabitCompletion[] {
   return reader.findRecords('HabitCompletion', {
     where: { habitId, date },
-    orderBy: { completedAt: 'asc', id: 'asc' },
+    orderBy: COMPLETION_ORDER,
   });
 }
 
@@ -58,12 +60,16 @@ export function listRecentCompletions(
  * affect the order, so a second tap cannot land on a different habit.
  */
 export function listDailyHabits(reader: RecordReader, date: string): DailyHabit[] {
+  const completions = reader.findRecords('HabitCompletion', {
+    where: { date },
+    orderBy: COMPLETION_ORDER,
+  });
   return reader
     .findRecords('Habit', { orderBy: { createdAt: 'asc', id: 'asc' } })
     .map((habit) => ({
       ...habit,
       isDue: isHabitDue(habit.schedule, date),
-      completions: listDayCompletions(reader, habit.id, date),
+      completions: completions.filter(({ habitId }) => habitId === habit.id),
     }))
     .sort((first, second) => Number(second.isDue) - Number(first.isDue));
 }

@@ -9,6 +9,8 @@ const UNSHIPPED_NAME_PATTERNS = [
   /^(commander|expo-modules-autolinking|metro-source-map|prebuild-install|tinyglobby|yargs)$/,
   // The Node and browser implementations inside cross-platform libraries
   /^(follow-redirects|form-data|https-proxy-agent|libsodium-wrappers.*|node-machine-id|pngjs|proxy-from-env|ws)$/,
+  // nitro-sound depends on it but never imports it, so apps/mobile/package.json does not link it
+  /^@react-native-community\/slider$/,
 ];
 
 /** Returns whether `name` is a dependency of the phone app that adds no code to it. */

@@ -26,6 +26,7 @@ Object.assign(NativeModules, {
   RNShare: systemModules.shareModule,
 });
 
+jest.doMock('expo-keep-awake', () => systemModules.keepAwakeModule);
 jest.doMock('expo-localization', () => systemModules.localizationModule);
 jest.doMock('expo-screen-capture', () => systemModules.screenCaptureModule);
 jest.doMock('react-native-libsodium', () => systemModules.sodiumModule);

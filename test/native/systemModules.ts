@@ -29,6 +29,7 @@ export const permissionsModule = {
 
 export const shareModule = {
   getConstants: () => ({}),
+  isBase64File: createAsyncMock(() => false),
   open: createAsyncMock(() => ({ success: true, message: 'com.apple.DocumentsApp' })),
 };
 
@@ -37,6 +38,15 @@ export const screenCaptureModule = {
   preventScreenCaptureAsync: createAsyncMock(() => undefined),
   enableAppSwitcherProtectionAsync: createAsyncMock(() => undefined),
   disableAppSwitcherProtectionAsync: createAsyncMock(() => undefined),
+};
+
+export const activeKeepAwakeTags = new Set<string>();
+
+export const keepAwakeModule = {
+  // Expo's development wrapper calls this hook.
+  useKeepAwake: jest.fn(),
+  activateKeepAwakeAsync: createAsyncMock((tag: string) => void activeKeepAwakeTags.add(tag)),
+  deactivateKeepAwake: createAsyncMock((tag: string) => void activeKeepAwakeTags.delete(tag)),
 };
 
 export const localizationModule = {

@@ -8,6 +8,7 @@ import { clipboard } from './adapters/clipboard';
 import { AndroidDateTimePicker } from './adapters/dateTimePicker/AndroidDateTimePicker';
 import { IosDateTimePicker } from './adapters/dateTimePicker/IosDateTimePicker';
 import { getDeviceInfo } from './adapters/deviceInfo';
+import { display } from './adapters/display';
 import { documentPicker } from './adapters/documentPicker';
 import { fileSystem } from './adapters/fileSystem';
 import { createGifSearch } from './adapters/gifSearch';
@@ -48,6 +49,7 @@ export function createDeviceServices(): DeviceServices {
     clipboard,
     components: getDeviceComponents(),
     deviceInfo: getDeviceInfo(),
+    display,
     documentPicker,
     files: fileSystem,
     gifSearch: createGifSearch(getGifSearchUrl()),

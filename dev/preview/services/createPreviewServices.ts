@@ -68,6 +68,7 @@ export async function createPreviewServices(): Promise<DeviceServices> {
       appVersion: packageJson.version,
       getLocaleSettings: () => localeSettings,
     },
+    display: { setThemeMode: () => undefined, acquireWakeLock: () => () => undefined },
     documentPicker: createDocumentPicker(files),
     files,
     gifSearch: createFakeGifSearch(GIF_SAMPLES, () => getControls().isOffline),

@@ -1,4 +1,5 @@
 import '@covey/test/native/mockNativeLibraries';
+import { setPlatform } from '@covey/test/native/setPlatform';
 import { shareModule } from '@covey/test/native/systemModules';
 import { sharing } from './sharing';
 
@@ -16,4 +17,11 @@ it('resolves to false when the user closes the share sheet', async () => {
   shareModule.open.mockResolvedValueOnce({ success: false, message: '' });
 
   expect(await sharing.shareFile('/temporary/export.json', 'application/json')).toBe(false);
+});
+
+it('resolves to null on Android when the target app sets no result code', async () => {
+  setPlatform('android');
+  shareModule.open.mockResolvedValueOnce({ success: false, message: 'CANCELED' });
+
+  expect(await sharing.shareFile('/temporary/export.json', 'application/json')).toBeNull();
 });

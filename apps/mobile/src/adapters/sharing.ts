@@ -1,4 +1,5 @@
 import type { Sharing } from '@covey/mobile/core';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { convertPathToUri } from './filePaths';
 
@@ -9,6 +10,7 @@ export const sharing: Sharing = {
       type: mimeType,
       failOnCancel: false,
     });
-    return success;
+    // On Android, `success` is the target app's result code, and most apps never set one.
+    return !success && Platform.OS === 'android' ? null : success;
   },
 };

@@ -8,6 +8,7 @@ export * from './services/DeviceServices';
 export * from './services/DeviceServicesContext';
 export * from './services/serviceInterfaces';
 export * from './services/useAuthentication';
+export * from './services/useWakeLock';
 export * from './session/AppSessionContext';
 export * from './session/systemHooks';
 export * from './session/useAttachmentUri';

@@ -8,6 +8,7 @@ import type {
   BuildSettings,
   Clipboard,
   DeviceInfo,
+  Display,
   DocumentPicker,
   GifSearch,
   Haptics,
@@ -61,6 +62,7 @@ export interface DeviceServices {
   clipboard: Clipboard;
   components: DeviceComponents;
   deviceInfo: DeviceInfo;
+  display: Display;
   documentPicker: DocumentPicker;
   files: FileSystem;
   gifSearch: GifSearch;

@@ -87,8 +87,11 @@ export interface Clipboard {
 }
 
 export interface Sharing {
-  /** `path` must be in the temporary directory. Resolves to false if the user cancels. */
-  shareFile(path: string, mimeType: string): Promise<boolean>;
+  /**
+   * `path` must be in the temporary directory. Resolves to whether the file was shared, or to null
+   * if the platform does not report it.
+   */
+  shareFile(path: string, mimeType: string): Promise<boolean | null>;
 }
 
 export interface PickedDocument {
@@ -105,6 +108,13 @@ export interface DocumentPicker {
 
 export interface Haptics {
   playFeedback(kind: 'selection' | 'success'): void;
+}
+
+export interface Display {
+  /** Themes what the system draws inside the app: dialogs, pickers and the navigation bar. */
+  setThemeMode(themeMode: 'auto' | 'light' | 'dark'): void;
+  /** Keeps the screen on until the returned function is called. */
+  acquireWakeLock(): () => void;
 }
 
 export interface ScreenPrivacy {

@@ -24,12 +24,7 @@ export function ClockProvider({ children }: PropsWithChildren): React.JSX.Elemen
   const { database, getNow } = useRecordStore();
   const [now, setNow] = useState(getNow);
   const localeSettings = useStableValue(deviceInfo.getLocaleSettings());
-  const timezoneOffset = now.getTimezoneOffset();
-  const dateFormatter = useMemo(
-    () => createDateFormatter(localeSettings),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- A formatter keeps the time zone that it was created in.
-    [localeSettings, timezoneOffset],
-  );
+  const dateFormatter = useMemo(() => createDateFormatter(localeSettings), [localeSettings]);
 
   useEffect(() => {
     const delayMs = millisecondsInMinute - (now.getTime() % millisecondsInMinute);

@@ -1,3 +1,4 @@
+/** @jest-environment <rootDir>/test/setup/TimeZoneEnvironment.js */
 import { createDateFormatter } from './createDateFormatter';
 
 const SETTINGS = { languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 };
@@ -16,4 +17,14 @@ it.each([
   ['2026-12-31', '31 Dec 2026'],
 ])('names the day %s as %s on 2027-01-08', (date, expectedText) => {
   expect(createDateFormatter(SETTINGS).formatDay(date, '2027-01-08')).toBe(expectedText);
+});
+
+it('follows a change of time zone after its creation', () => {
+  const { formatDayAndTime } = createDateFormatter(SETTINGS);
+  const time = '2027-01-08T23:30:00.000Z';
+  formatDayAndTime(time, '2027-06-01');
+
+  setTimeZone('Pacific/Auckland');
+
+  expect(formatDayAndTime(time, '2027-06-01')).toBe('9 Jan, 12:30');
 });

@@ -49,18 +49,29 @@ export function parseTimeValue(time: TimeValue): Date {
   return typeof time === 'string' ? parseISO(time) : new Date(time);
 }
 
+/** Returns the epoch milliseconds whose UTC fields equal the local fields of `time`. */
+function shiftToUtc(time: TimeValue): number {
+  const date = parseTimeValue(time);
+  return Date.UTC(
+    date.getFullYear(),
+    date.getMonth(),
+    date.getDate(),
+    date.getHours(),
+    date.getMinutes(),
+  );
+}
+
 export function createDateFormatter(settings: LocaleSettings): DateFormatter {
+  // A format keeps the time zone that it was created in, so only `Date` applies the local zone.
+  const createFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
+    new Intl.DateTimeFormat(settings.languageTag, { ...options, timeZone: 'UTC' });
+
   const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
-  const timeFormat = new Intl.DateTimeFormat(settings.languageTag, {
+  const hourFormat = createFormat({ hour: 'numeric', hourCycle: 'h12' });
+  const timeFormat = createFormat({
     hour: 'numeric',
     minute: '2-digit',
     hourCycle: settings.uses24HourClock ? 'h23' : 'h12',
-  });
-
-  const hourFormat = new Intl.DateTimeFormat(settings.languageTag, {
-    hour: 'numeric',
-    hourCycle: 'h12',
-    timeZone: 'UTC',
   });
 
   function formatHour(hour: number): string {
@@ -68,14 +79,13 @@ export function createDateFormatter(settings: LocaleSettings): DateFormatter {
   }
 
   function formatTime(time: TimeValue): string {
-    return timeFormat.format(parseTimeValue(time));
+    return timeFormat.format(shiftToUtc(time));
   }
 
   function formatDate(time: TimeValue, style: DateStyle): string {
-    const dateFormat =
-      dateFormats.get(style) ?? new Intl.DateTimeFormat(settings.languageTag, DATE_STYLES[style]);
+    const dateFormat = dateFormats.get(style) ?? createFormat(DATE_STYLES[style]);
     dateFormats.set(style, dateFormat);
-    return dateFormat.format(parseTimeValue(time));
+    return dateFormat.format(shiftToUtc(time));
   }
 
   function formatDay(time: TimeValue, now: TimeValue): string {

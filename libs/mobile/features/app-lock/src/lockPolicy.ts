@@ -3,7 +3,7 @@
  * sheet is open. Android reports those as the background, and reports nothing more when the user
  * goes on from there to another app.
  */
-export const SYSTEM_UI_GRACE_SECONDS = 120;
+const SYSTEM_UI_GRACE_SECONDS = 120;
 
 export type AppPhase = 'active' | 'inactive' | 'background';
 

@@ -38,6 +38,10 @@ export function FirstMemberSetupScreen(): React.JSX.Element {
         label="Name"
         characterLimit={MAX_NAME_LENGTH}
         autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('pronouns')}
       />
       <FormTextField
         control={form.control}
@@ -46,6 +50,8 @@ export function FirstMemberSetupScreen(): React.JSX.Element {
         placeholder="Optional"
         characterLimit={MAX_PRONOUNS_LENGTH}
         autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
       />
       <Controller
         control={form.control}

@@ -22,6 +22,9 @@ export function MemberTermFormScreen(): React.JSX.Element {
         autoFocus
         characterLimit={MAX_MEMBER_TERM_LENGTH}
         selectTextOnFocus
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('plural')}
       />
       <FormTextField
         control={form.control}

@@ -10,7 +10,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { use } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type AccessibilityProps } from 'react-native';
 
 const TAB_ICONS = {
   HomeTab: House,
@@ -19,6 +19,11 @@ const TAB_ICONS = {
   ChatTab: MessageCircle,
   MoreTab: LayoutGrid,
 };
+
+// iOS has no tab role. VoiceOver says "tab, 1 of 5" for a button inside a tab bar.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_BAR_ROLE_PROPS: AccessibilityProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 interface TabButtonProps {
   name: TabName;
@@ -31,7 +36,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): React.JSX.Ele
   const memberTerm = useMemberTerm();
 
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+    <Touchable role={TAB_ROLE} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon icon={TAB_ICONS[name]} size={22} tone={isSelected ? 'brand' : 'textSecondary'} />
       </View>
@@ -53,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): React.
   const styles = useStyles();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const insetStyle = {
-    paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs),
+    paddingBottom: Math.max(insets.bottom, spacing.xs),
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -66,7 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): React.
 
   return (
     <View
-      role="tablist"
+      {...TAB_BAR_ROLE_PROPS}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.bar, insetStyle]}
     >

@@ -18,6 +18,7 @@ type StartupState =
 /** Renders `children` once the database is open, and the way to recover if it cannot be opened. */
 export function SessionGate({ children }: PropsWithChildren): React.JSX.Element {
   const services = useDeviceServices();
+  const { DatabaseProvider } = services.components;
   const settings = useDeviceSettingsStore();
   const [state, setState] = useState<StartupState>({ status: 'opening' });
 
@@ -53,6 +54,10 @@ export function SessionGate({ children }: PropsWithChildren): React.JSX.Element 
         />
       );
     case 'open':
-      return <AppSessionContext value={state.session}>{children}</AppSessionContext>;
+      return (
+        <DatabaseProvider database={state.session.store.database}>
+          <AppSessionContext value={state.session}>{children}</AppSessionContext>
+        </DatabaseProvider>
+      );
   }
 }

@@ -19,7 +19,7 @@ export function CountGrid({ counts }: CountGridProps): React.JSX.Element {
           aria-label={formatCount(count, noun)}
           style={styles.cell}
         >
-          <Text variant="title" maxFontSizeMultiplier={1.2}>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
             {formatNumber(count)}
           </Text>
           <Text variant="caption" tone="textSecondary" maxFontSizeMultiplier={1.4}>
@@ -33,5 +33,5 @@ export function CountGrid({ counts }: CountGridProps): React.JSX.Element {
 
 const styles = StyleSheet.create({
   grid: { rowGap: spacing.md },
-  cell: { width: '33.3%', minWidth: 100, paddingRight: spacing.xs },
+  cell: { width: '33.3%', paddingRight: spacing.xs },
 });

@@ -57,14 +57,7 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} size={18} tone={tone} />
       )}
-      <Text
-        variant="bodySmall"
-        weight="semibold"
-        tone={tone}
-        align="center"
-        numberOfLines={2}
-        style={styles.label}
-      >
+      <Text variant="bodySmall" weight="semibold" tone={tone} align="center" numberOfLines={2}>
         {label}
       </Text>
     </Touchable>
@@ -93,5 +86,4 @@ const useStyles = createStyles(({ colors }) => ({
   text: {},
   disabled: { opacity: 0.4 },
   flexible: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-  label: { flexShrink: 1 },
 }));

@@ -11,7 +11,7 @@ export interface CheckIndicatorProps {
   color?: string;
 }
 
-/** Only the picture of a checkbox or radio button. Its parent carries the role and the state. */
+/** The presentational part of a checkbox or radio button. Its parent has the role and the state. */
 export function CheckIndicator({
   isChecked,
   shape = 'checkbox',

@@ -57,13 +57,7 @@ export function Chip({
     >
       {leading}
       {icon && <Icon icon={icon} size={16} {...contentColor} />}
-      <Text
-        variant="bodySmall"
-        weight="medium"
-        numberOfLines={1}
-        style={styles.label}
-        {...contentColor}
-      >
+      <Text variant="bodySmall" weight="medium" numberOfLines={1} {...contentColor}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size={15} {...contentColor} />}
@@ -86,5 +80,4 @@ const useStyles = createStyles(({ colors }) => ({
   },
   withAvatar: { paddingLeft: spacing.xs },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
-  label: { flexShrink: 1 },
 }));

@@ -3,13 +3,13 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { createStyles } from '../theme/createStyles';
 import { fixedColors } from '../theme/theme';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
-/** Only the picture of a switch. Its parent carries the role and the state. */
+/** The presentational part of a switch. Its parent has the role and the state. */
 export function SwitchIndicator({ isOn }: { isOn: boolean }): React.JSX.Element {
   const styles = useStyles();
   const transitionDuration = useReducedMotion() ? 0 : duration.fast;
-  const transform = [{ translateX: isOn ? THUMB_TRAVEL : 0 }];
+  const transform = [{ translateX: isOn ? THUMB_OFFSET : 0 }];
 
   return (
     <Animated.View

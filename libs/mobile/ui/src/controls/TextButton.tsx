@@ -3,7 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from '../primitives/Text';
 import { Touchable, type PressHandler } from '../primitives/Touchable';
 
-export interface TextButtonProps extends Pick<TextProps, 'variant' | 'weight' | 'tone'> {
+export interface TextButtonProps extends Pick<
+  TextProps,
+  'variant' | 'weight' | 'tone' | 'maxFontSizeMultiplier'
+> {
   label: string;
   onPress: PressHandler;
   /** Read out instead of a label that needs its context, such as "See all". */

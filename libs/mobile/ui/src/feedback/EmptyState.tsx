@@ -1,4 +1,5 @@
 import { spacing } from '@covey/design-tokens';
+import { useWakeLock } from '@covey/mobile/core';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -66,6 +67,8 @@ export function ProgressState({
   fraction,
   ...stateProps
 }: EmptyStateProps & { fraction: number | null }): React.JSX.Element {
+  useWakeLock();
+
   return (
     <EmptyState {...stateProps}>
       <Stack justify="center" style={styles.progress}>

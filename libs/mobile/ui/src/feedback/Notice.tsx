@@ -6,6 +6,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 import { Chip, type ChipProps } from '../controls/Chip';
+import { useAnnouncement } from '../device/useAnnouncement';
 import { Icon } from '../primitives/Icon';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
@@ -28,6 +29,7 @@ export interface NoticeProps {
 
 export function Notice({ message, kind = 'info', icon, action }: NoticeProps): React.JSX.Element {
   const tones = useColorTones(APPEARANCES[kind].color);
+  useAnnouncement(kind === 'error' ? message : undefined);
 
   return (
     <Row

@@ -9,5 +9,7 @@ export function Spinner({
   size?: number;
   tone?: ColorRole;
 }): React.JSX.Element {
-  return <ActivityIndicator aria-label="Working" size={size} color={useTheme().colors[tone]} />;
+  return (
+    <ActivityIndicator accessibilityLabel="Working" size={size} color={useTheme().colors[tone]} />
+  );
 }

@@ -1,4 +1,5 @@
 import { duration, spacing } from '@covey/design-tokens';
+import { useWakeLock } from '@covey/mobile/core';
 import type { WriteProgressListener } from '@covey/storage';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +18,7 @@ type LongCommand = (onProgress: WriteProgressListener) => Promise<void>;
 
 interface ProgressOverlayProps {
   title: string;
-  runCommand: (onProgress: WriteProgressListener) => Promise<void>;
+  runCommand: LongCommand;
 }
 
 /** Blocks input from the start, but stays invisible for a command that ends in its first batch. */
@@ -26,6 +27,7 @@ function ProgressOverlay({ title, runCommand }: ProgressOverlayProps): React.JSX
   const closeSheet = useCloseSheet();
   const [fraction, setFraction] = useState(0);
   useAndroidBackHandler(() => undefined);
+  useWakeLock();
 
   useEffect(() => {
     void runCommand(setFraction).then(() => closeSheet());

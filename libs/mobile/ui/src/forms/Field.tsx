@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../device/useAnnouncement';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 
@@ -12,6 +13,8 @@ export interface FieldProps {
 
 /** A label above any control, with its hint or error underneath. */
 export function Field({ label, hint, error, children }: FieldProps): React.JSX.Element {
+  useAnnouncement(error && `${label}: ${error}`);
+
   return (
     <Stack gap="sm">
       <Text variant="bodySmall" weight="semibold">
@@ -19,7 +22,7 @@ export function Field({ label, hint, error, children }: FieldProps): React.JSX.E
       </Text>
       {children}
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" tone="error">
+        <Text role="alert" variant="caption" tone="error">
           {error}
         </Text>
       )}

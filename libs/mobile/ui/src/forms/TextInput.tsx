@@ -2,6 +2,7 @@ import { typography } from '@covey/design-tokens';
 import { useDeviceServices } from '@covey/mobile/core';
 import type { Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -21,7 +22,8 @@ export function TextInput({ style, ...inputProps }: TextInputProps): React.JSX.E
   return (
     <Input
       placeholderTextColor={colors.textSecondary}
-      cursorColor={colors.brand}
+      // Android draws this color opaque over selected text, and takes the cursor's from its theme.
+      selectionColor={Platform.select({ ios: colors.brand })}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       {...inputProps}

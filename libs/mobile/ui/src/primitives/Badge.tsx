@@ -27,13 +27,7 @@ export function Badge({ label, color, icon, accessibilityLabel }: BadgeProps): R
       style={[styles.badge, { backgroundColor: tones.tint }]}
     >
       {icon && <Icon icon={icon} size={13} color={tones.text} />}
-      <Text
-        variant="label"
-        weight="semibold"
-        color={tones.text}
-        numberOfLines={1}
-        style={styles.label}
-      >
+      <Text variant="label" weight="semibold" color={tones.text} numberOfLines={1}>
         {label}
       </Text>
     </Row>
@@ -48,5 +42,4 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radius.full,
   },
-  label: { flexShrink: 1 },
 });

@@ -15,7 +15,7 @@ export interface FeatureTileProps {
   color: string;
   caption: string;
   onPress: PressHandler;
-  /** A glimpse of the feature's content: two lines of text or a small chart. */
+  /** A preview of the feature's content: two lines of text or a small chart. */
   children: ReactNode;
 }
 

@@ -1,5 +1,5 @@
 import { font, typography } from '@covey/design-tokens';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorRole } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
 
@@ -31,10 +31,13 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      // Unlike View, React Native's Text ignores `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
       style={[
+        styles.text,
         typography[variant],
-        { color: color ?? colors[tone], textAlign: align, minWidth: 0 },
+        { color: color ?? colors[tone], textAlign: align },
         variant === 'overline' && { textTransform: 'uppercase' },
         weight !== undefined && { fontFamily: font[weight] },
         style,
@@ -42,3 +45,6 @@ export function Text({
     />
   );
 }
+
+// With Yoga's default flexShrink of 0, text in a row overflows instead of wrapping.
+const styles = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0 } });

@@ -48,7 +48,7 @@ export function BackButton({ hasLabel = true }: { hasLabel?: boolean }): React.J
     <Touchable role="button" aria-label="Back" onPress={goBack} style={styles.button}>
       <Icon icon={ChevronLeft} size={26} />
       {hasLabel && (
-        <Text numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
+        <Text numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {typeof backLabel === 'string' ? backLabel : backLabel(memberTerm)}
         </Text>
       )}
@@ -68,5 +68,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.control,
   },
-  label: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Stack } from '../primitives/Stack';
 
-/** The room kept between a focused field and the keyboard: its error text and a footer button. */
+/** The gap between a focused field and the keyboard, for its error text and a footer button. */
 const KEYBOARD_CLEARANCE = 120;
 
 export interface ScrollContentProps {

@@ -1,6 +1,9 @@
 import { Button } from '../controls/Button';
+import { useAnnouncement } from '../device/useAnnouncement';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+
+const QUESTION = 'Discard what you typed?';
 
 interface DiscardPromptProps {
   onDiscard: () => void;
@@ -8,10 +11,12 @@ interface DiscardPromptProps {
 }
 
 export function DiscardPrompt({ onDiscard, onKeep }: DiscardPromptProps): React.JSX.Element {
+  useAnnouncement(QUESTION);
+
   return (
     <>
       <Text role="alert" variant="bodySmall" weight="semibold">
-        Discard what you typed?
+        {QUESTION}
       </Text>
       <Row gap="sm" isWrapping>
         <Button isFlexible label="Keep editing" variant="tonal" onPress={onKeep} />

@@ -3,6 +3,7 @@ import { use, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../device/useAnnouncement';
 import { Notice } from '../feedback/Notice';
 import { SnackbarContentContext } from '../feedback/SnackbarProvider';
 import { Stack } from '../primitives/Stack';
@@ -43,6 +44,7 @@ export function SheetContent({
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const maxHeight = frame.height - insets.top - keyboardHeight - MIN_TOP_GAP;
   const paddingBottom = Math.max(keyboardHeight > 0 ? 0 : insets.bottom, spacing.lg);
+  useAnnouncement(title);
 
   return (
     <View

@@ -55,7 +55,7 @@ function SheetHost({ entry: { element, removeEntry } }: { entry: SheetEntry }): 
   return (
     <SheetStateContext value={sheetState}>
       {element}
-      {/* Absorbs the second tap of a double tap. */}
+      {/* Intercepts the second tap of a double tap. */}
       {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </SheetStateContext>
   );

@@ -1,5 +1,5 @@
-import { useDeviceSetting } from '@covey/mobile/core';
-import { createContext, use, useMemo, type PropsWithChildren } from 'react';
+import { useDeviceServices, useDeviceSetting } from '@covey/mobile/core';
+import { createContext, use, useEffect, useMemo, type PropsWithChildren } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { buildPaperTheme } from './paperTheme';
@@ -12,11 +12,13 @@ export function useTheme(): Theme {
 }
 
 export function ThemeProvider({ children }: PropsWithChildren): React.JSX.Element {
+  const { display } = useDeviceServices();
   const [themeMode] = useDeviceSetting('themeMode');
   const systemScheme = useColorScheme();
   const scheme = themeMode === 'auto' ? systemScheme : themeMode;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
   const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
+  useEffect(() => display.setThemeMode(themeMode), [display, themeMode]);
 
   return (
     <ThemeContext value={theme}>

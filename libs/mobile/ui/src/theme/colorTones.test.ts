@@ -21,4 +21,15 @@ describe.each([LIGHT_THEME, DARK_THEME])('with isDark $isDark', (theme) => {
       );
     },
   );
+
+  it('gives secondary text a contrast of 4.5 on tint', () => {
+    fc.assert(
+      fc.property(colorArbitrary, (color) => {
+        const { tint } = getColorTones(color, theme);
+
+        expect(colord(theme.colors.textSecondary).contrast(tint)).toBeGreaterThanOrEqual(4.5);
+      }),
+      { examples: [['#ffffff'], ['#000000'], ['#ffff00']] },
+    );
+  });
 });

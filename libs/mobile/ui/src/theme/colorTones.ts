@@ -10,7 +10,7 @@ export interface ColorTones {
   solid: string;
   /** Icons on `solid`. */
   onSolid: string;
-  /** Background of chips, badges and bubbles. */
+  /** Background of chips, badges and bubbles. Secondary text is readable on it. */
   tint: string;
   /** Background of avatars. */
   strongTint: string;
@@ -44,12 +44,13 @@ function ensureContrast(color: string, background: string, minContrast: number):
 
 function buildColorTones(color: string, { isDark, colors }: Theme): ColorTones {
   const solid = ensureContrast(color, colors.surface, MIN_SHAPE_CONTRAST);
+  const tint = blendColors(solid, colors.surface, isDark ? 0.22 : 0.14);
   const strongTint = blendColors(solid, colors.surface, 0.24);
   const isWhiteVisible = colord(fixedColors.white).contrast(solid) >= MIN_ICON_CONTRAST;
   return {
     solid,
     onSolid: isWhiteVisible ? fixedColors.white : fixedColors.navy,
-    tint: blendColors(solid, colors.surface, isDark ? 0.22 : 0.14),
+    tint: ensureContrast(tint, colors.textSecondary, MIN_TEXT_CONTRAST),
     strongTint,
     text: ensureContrast(color, strongTint, isDark ? MIN_TEXT_CONTRAST + 1 : MIN_TEXT_CONTRAST),
   };

@@ -27,17 +27,20 @@
     </intent>
   </queries>
 
+  <!-- React Navigation does not support predictive back, and the app has no right-to-left text. -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
     android:dataExtractionRules="@xml/data_extraction_rules"
+    android:enableOnBackInvokedCallback="false"
     android:fullBackupContent="false"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
-    android:supportsRtl="true"
+    android:supportsRtl="false"
     android:theme="@style/Theme.Covey"
     android:usesCleartextTraffic="false"
-    tools:targetApi="31">
+    tools:replace="android:allowBackup,android:supportsRtl"
+    tools:targetApi="33">
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"

@@ -36,7 +36,7 @@ function LockDelaySheet(): React.JSX.Element {
     >
       <View style={styles.frame}>
         <Picker
-          aria-label="Lock after"
+          accessibilityLabel="Lock after"
           mode="dropdown"
           dropdownIconColor={colors.textSecondary}
           selectedValue={String(delaySeconds)}

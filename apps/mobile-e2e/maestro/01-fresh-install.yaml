@@ -1,0 +1,25 @@
+appId: app.covey
+name: 'Acceptance 1: a fresh install has empty lists and sync off'
+---
+- runFlow: subflows/finishOnboarding.yaml
+- tapOn: Members
+- assertVisible: Add your first member
+- tapOn: Front
+- assertVisible: Record your first switch
+- tapOn: Chat
+- assertVisible: Talk to each other
+- tapOn: More
+- tapOn: Notes.*
+- assertVisible: Write your first note
+- tapOn: Back
+- tapOn: Habits.*
+- assertVisible: No habits yet
+- tapOn: Back
+- tapOn: Sleep.*
+- assertVisible: No sleep logged yet
+- tapOn: Back
+- tapOn: Polls.*
+- assertVisible: No open polls
+- tapOn: Back
+- tapOn: Sync.*
+- assertVisible: Enable sync

@@ -1,0 +1,12 @@
+appId: app.covey
+---
+- tapOn: More
+- tapOn: Polls.*
+- tapOn: New poll
+- assertVisible: Question
+- inputText: Lunch
+- pressKey: Enter
+- inputText: Soup
+- pressKey: Enter
+- inputText: Rice
+- pressKey: Enter

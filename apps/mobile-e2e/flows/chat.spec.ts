@@ -68,6 +68,19 @@ test('keeps a draft with its speaker and reply across a restart and a switch', a
   await expect(app.getByText('Replying to Atlas')).toBeVisible();
 });
 
+test('returns to the fronter after sending a draft that another member began', async ({ app }) => {
+  await launchInThread(app);
+  await app.fillField('Message', 'I was thinking');
+  await app.pressButton('Back');
+  await switchFront(app, 'Bee');
+  await openChannel(app, 'System');
+
+  await app.pressButton('Send');
+
+  await expect(getMessageRow(app, 'I was thinking')).toContainText('Atlas');
+  await expect(app.getByRole('radio', 'Bee')).toBeChecked();
+});
+
 test('asks who is speaking when nobody fronts, and keeps the text if the save fails', async ({
   app,
 }) => {

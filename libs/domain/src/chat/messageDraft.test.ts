@@ -6,11 +6,12 @@ it('treats whitespace and a speaker as an empty draft', () => {
   );
 });
 
-it('keeps a reply without text, but cannot send it', () => {
-  const draft = { ...EMPTY_MESSAGE_DRAFT, replyToId: 'message' };
+it('treats a reply without text as a draft', () => {
+  expect(isMessageDraftEmpty({ ...EMPTY_MESSAGE_DRAFT, replyToId: 'message' })).toBe(false);
+});
 
-  expect(isMessageDraftEmpty(draft)).toBe(false);
-  expect(isMessageDraftSendable(draft)).toBe(false);
+it('cannot send a reply without text', () => {
+  expect(isMessageDraftSendable({ ...EMPTY_MESSAGE_DRAFT, replyToId: 'message' })).toBe(false);
 });
 
 it('can send an attachment without text', () => {

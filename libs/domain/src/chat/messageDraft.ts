@@ -22,7 +22,7 @@ export function isMessageDraftSendable({ text, attachment }: MessageDraft): bool
   return text.trim() !== '' || attachment !== null;
 }
 
-/** A speaker alone is no draft: it would replace the current fronter at the next visit. */
+/** Ignores `speakerId`, which would otherwise replace the fronter whenever the thread opens. */
 export function isMessageDraftEmpty(draft: MessageDraft): boolean {
   return !isMessageDraftSendable(draft) && draft.replyToId === null;
 }

@@ -15,7 +15,7 @@ export function getTextExcerpt(text: string, maxLength = MAX_EXCERPT_LENGTH): st
   return characters.length > maxLength ? `${excerpt}…` : excerpt;
 }
 
-/** Returns one line that stands for a message in a list or a quote. */
+/** Returns a one-line summary of a message, for a list or a quote. */
 export function getMessagePreview({
   text,
   attachment,

@@ -12,6 +12,10 @@ import { createChannel, getChannel, updateChannel } from '@covey/storage';
 import { Controller } from 'react-hook-form';
 import { DeleteChannelRow } from './DeleteChannelRow';
 
+const UNRESTRICTED_HINT = 'Anyone can read and write here.';
+const RESTRICTED_HINT =
+  'Only they can write here. Its messages stay out of previews and search unless one of them is fronting. It isn’t a lock: anyone can still open it.';
+
 export function ChannelFormScreen({
   route,
   navigation,
@@ -56,7 +60,7 @@ export function ChannelFormScreen({
             <MembersField
               label={memberTerm.capitalizedPlural}
               noneLabel="Everyone"
-              hint="Only they can write here, and previews and search show its messages only while one of them is fronting. It isn’t a lock: anyone can still choose to open it."
+              hint={value.length === 0 ? UNRESTRICTED_HINT : RESTRICTED_HINT}
               value={value}
               onChange={onChange}
             />

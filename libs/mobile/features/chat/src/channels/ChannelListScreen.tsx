@@ -19,7 +19,7 @@ import { ChannelRow } from './ChannelRow';
 export function ChannelListScreen(): React.JSX.Element {
   const navigation = useAppNavigation();
   const channels = useLiveQuery(listChannelSummaries);
-  const isUnused = channels.every(
+  const isChatEmpty = channels.every(
     ({ id, lastMessage }) => id === DEFAULT_CHANNEL_ID && lastMessage === null,
   );
   const newChannelButton = (
@@ -31,7 +31,7 @@ export function ChannelListScreen(): React.JSX.Element {
     />
   );
 
-  if (isUnused) {
+  if (isChatEmpty) {
     return (
       <Screen
         title="Chat"

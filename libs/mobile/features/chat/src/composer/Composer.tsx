@@ -1,11 +1,4 @@
-import {
-  ATTACHMENT_LABELS,
-  countCharacters,
-  isMessageDraftSendable,
-  MAX_MESSAGE_LENGTH,
-  type Attachment,
-} from '@covey/domain';
-import { formatNumber } from '@covey/mobile/core';
+import { ATTACHMENT_LABELS, isMessageDraftSendable, type Attachment } from '@covey/domain';
 import { MemberStrip } from '@covey/mobile/member-ui';
 import {
   createStyles,
@@ -15,7 +8,6 @@ import {
   size,
   spacing,
   Stack,
-  Text,
   useShowSnackbar,
   type TextInputProps,
 } from '@covey/mobile/ui';
@@ -29,25 +21,10 @@ import { useThread } from '../thread/ThreadContext';
 import { RecordingBar } from '../voice/RecordingBar';
 import { useVoiceRecording } from '../voice/useVoiceRecording';
 import { AttachButton } from './AttachButton';
+import { CharacterCounter } from './CharacterCounter';
 import { ComposerInput } from './ComposerInput';
 import { DraftAttachmentPreview, DraftReplyPreview } from './DraftPreviews';
 import type { DraftEditor } from './useMessageDraft';
-
-const COUNTER_MIN_LENGTH = 0.9 * MAX_MESSAGE_LENGTH;
-
-function CharacterCounter({ text }: { text: string }): React.JSX.Element | null {
-  const characterCount = countCharacters(text);
-  if (characterCount < COUNTER_MIN_LENGTH) return null;
-  return (
-    <Text
-      variant="caption"
-      align="right"
-      tone={characterCount > MAX_MESSAGE_LENGTH ? 'error' : 'textSecondary'}
-    >
-      {formatNumber(characterCount)}/{formatNumber(MAX_MESSAGE_LENGTH)}
-    </Text>
-  );
-}
 
 interface ComposerProps {
   editor: DraftEditor;
@@ -55,7 +32,7 @@ interface ComposerProps {
 }
 
 export function Composer({
-  editor: { draft, speakerId, updateDraft, getDraft, sendDraft },
+  editor: { draft, speakerId, selectSpeaker, updateDraft, getDraft, sendDraft },
   inputRef,
 }: ComposerProps): React.JSX.Element {
   const styles = useStyles();
@@ -65,7 +42,7 @@ export function Composer({
   const lastSendTimeRef = useRef(0);
 
   const addAttachment = (attachment: Attachment): void => updateDraft({ attachment });
-  const { recordingState, startRecording, stopRecording } = useVoiceRecording(addAttachment);
+  const { activeRecording, startRecording, stopRecording } = useVoiceRecording(addAttachment);
 
   const discardAttachment = (attachment: Attachment): void => {
     updateDraft({ attachment: null });
@@ -90,7 +67,7 @@ export function Composer({
     if (attachment !== null) handleRecording(attachment);
   };
   // The record button replaces Send, so it receives the second tap of a double tap.
-  const startRecordingUnlessJustSent = (): void => {
+  const handleRecordPress = (): void => {
     if (Math.abs(Date.now() - lastSendTimeRef.current) > DOUBLE_TAP_INTERVAL_MS) startRecording();
   };
 
@@ -118,11 +95,11 @@ export function Composer({
           isLabelVisible
           label="Speaking as"
           selectedId={speakerId}
-          onChange={(memberId) => updateDraft({ speakerId: memberId })}
+          onChange={selectSpeaker}
         />
       </View>
       <CharacterCounter text={text} />
-      {recordingState === null ? (
+      {activeRecording === null ? (
         <Row gap="sm" align="flex-end">
           <View style={styles.button}>
             <AttachButton isDisabled={attachment !== null} onAttach={addAttachment} />
@@ -136,17 +113,13 @@ export function Composer({
             {isMessageDraftSendable(draft) ? (
               <IconButton icon={ArrowUp} label="Send" variant="primary" onPress={sendMessage} />
             ) : (
-              <IconButton
-                icon={Mic}
-                label="Record a voice message"
-                onPress={startRecordingUnlessJustSent}
-              />
+              <IconButton icon={Mic} label="Record a voice message" onPress={handleRecordPress} />
             )}
           </View>
         </Row>
       ) : (
         <RecordingBar
-          {...recordingState}
+          recording={activeRecording}
           onCancel={() => finishRecording(discardAttachment)}
           onStop={() => finishRecording(addAttachment)}
           onSend={() => finishRecording(sendAttachment)}

@@ -17,6 +17,8 @@ export interface DraftEditor {
   draft: MessageDraft;
   /** The draft's speaker, or else the current fronter, or else null. */
   speakerId: string | null;
+  /** The selection also applies to later messages, until the screen closes. */
+  selectSpeaker: (memberId: string) => void;
   updateDraft: (changes: Partial<MessageDraft>) => void;
   /** Returns the current draft to a callback that outlives its render. */
   getDraft: () => MessageDraft;
@@ -31,14 +33,17 @@ export function useMessageDraft(channel: Channel, onSent: () => void): DraftEdit
   const { initialDraft, saveDraft, flushDraft } = useDraftSaver(getMessageDraftKey(channel.id));
   const [draft, setDraft] = useState(initialDraft ?? EMPTY_MESSAGE_DRAFT);
   const draftRef = useRef(draft);
+  const selectedSpeakerIdRef = useRef<string | null>(null);
   const speakerId = useLiveQuery(findSpeakerId, channel, draft.speakerId);
 
   const updateDraft = useCallback(
     (changes: Partial<MessageDraft>) => {
       const newDraft = { ...draftRef.current, ...changes };
       const isEmpty = isMessageDraftEmpty(newDraft);
-      // Fixing the speaker keeps a switch from giving half a sentence to the next fronter.
-      if (!isEmpty) newDraft.speakerId ??= findSpeakerId(store, channel, null);
+      // A stored `speakerId` keeps the author of unsent text from changing at a switch.
+      newDraft.speakerId = isEmpty
+        ? selectedSpeakerIdRef.current
+        : (newDraft.speakerId ?? findSpeakerId(store, channel, null));
       draftRef.current = newDraft;
       setDraft(newDraft);
       saveDraft(isEmpty ? null : newDraft);
@@ -53,24 +58,37 @@ export function useMessageDraft(channel: Channel, onSent: () => void): DraftEdit
     useCallback(() => {
       draftRef.current = getMessageDraft(store, channel.id) ?? {
         ...EMPTY_MESSAGE_DRAFT,
-        speakerId: draftRef.current.speakerId,
+        speakerId: selectedSpeakerIdRef.current,
       };
       setDraft(draftRef.current);
       return flushDraft;
     }, [store, channel.id, flushDraft]),
   );
 
+  const selectSpeaker = (memberId: string): void => {
+    const isDefaultSpeaker = memberId === findSpeakerId(store, channel, null);
+    selectedSpeakerIdRef.current = isDefaultSpeaker ? null : memberId;
+    updateDraft({ speakerId: memberId });
+  };
+
   const sendDraft = async (): Promise<void> => {
     const authorMemberId =
       speakerId ?? (await pickMember({ ...getSpeakerScope(channel), title: 'Who’s speaking?' }));
     if (authorMemberId === null || !isMessageDraftSendable(draftRef.current)) return;
-    if (!runCommand(() => sendMessage(store, channel.id, { ...draftRef.current, authorMemberId })))
-      return;
+    if (speakerId === null) selectSpeaker(authorMemberId);
 
-    const isDefaultSpeaker = authorMemberId === findSpeakerId(store, channel, null);
-    updateDraft({ ...EMPTY_MESSAGE_DRAFT, speakerId: isDefaultSpeaker ? null : authorMemberId });
+    const input = { ...draftRef.current, authorMemberId };
+    if (!runCommand(() => sendMessage(store, channel.id, input))) return;
+    updateDraft(EMPTY_MESSAGE_DRAFT);
     onSent();
   };
 
-  return { draft, speakerId, updateDraft, getDraft: () => draftRef.current, sendDraft };
+  return {
+    draft,
+    speakerId,
+    selectSpeaker,
+    updateDraft,
+    getDraft: () => draftRef.current,
+    sendDraft,
+  };
 }

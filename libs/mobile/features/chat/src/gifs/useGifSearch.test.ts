@@ -25,7 +25,7 @@ it('makes no request for an empty term', async () => {
   expect(search).not.toHaveBeenCalled();
 });
 
-it('sends only the term that the user stopped at', async () => {
+it('sends only the last term of a debounce interval', async () => {
   const { search, rerender } = renderGifSearch('ca');
 
   rerender('cat');

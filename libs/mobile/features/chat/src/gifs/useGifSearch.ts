@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 export const GIF_SEARCH_DEBOUNCE_MS = 400;
 export const GIF_SEARCH_TIMEOUT_MS = 6000;
 
-export type GifSearchResult =
+type GifSearchResult =
   { status: 'idle' | 'loading' | 'unavailable' } | { status: 'loaded'; gifs: Gif[] };
 
 /** Searches once `term` has stopped changing. An empty `term` makes no request. */

@@ -23,11 +23,11 @@ const AVATAR_SIZE = 36;
 
 interface MessageRowProps {
   message: Message;
-  startsGroup: boolean;
+  isGroupStart: boolean;
   isHighlighted: boolean;
 }
 
-function MessageByline({
+function MessageHeader({
   message,
   author,
 }: {
@@ -68,7 +68,7 @@ function MessageByline({
 
 export const MessageRow = memo(function MessageRow({
   message,
-  startsGroup,
+  isGroupStart,
   isHighlighted,
 }: MessageRowProps): React.JSX.Element {
   const styles = useStyles();
@@ -82,13 +82,13 @@ export const MessageRow = memo(function MessageRow({
     <Row
       align="flex-start"
       testID={isHighlighted ? 'highlighted-message' : 'message'}
-      style={[styles.row, startsGroup && styles.groupStart, isHighlighted && styles.highlighted]}
+      style={[styles.row, isGroupStart && styles.groupStart, isHighlighted && styles.highlighted]}
     >
       <View style={styles.avatar}>
-        {startsGroup && <MemberAvatar member={author} size={AVATAR_SIZE} />}
+        {isGroupStart && <MemberAvatar member={author} size={AVATAR_SIZE} />}
       </View>
       <Stack isFlexible gap="xs">
-        {startsGroup && <MessageByline message={message} author={author} />}
+        {isGroupStart && <MessageHeader message={message} author={author} />}
         <Row>
           <MessageBubble message={message} color={author.color} onOpenActions={openActions} />
           {message.attachment?.kind === 'image' && (

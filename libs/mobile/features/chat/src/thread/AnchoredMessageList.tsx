@@ -23,10 +23,10 @@ export const AnchoredMessageList = memo(function AnchoredMessageList({
     routeParams,
   }));
 
-  const reopenList = (messageId?: string): void =>
+  const remountList = (messageId?: string): void =>
     setList({ key: list.key + 1, anchor: findAnchor(messageId), routeParams });
   // A search result navigates back to this screen with new parameters.
-  if (routeParams !== list.routeParams) reopenList(routeParams.messageId);
+  if (routeParams !== list.routeParams) remountList(routeParams.messageId);
 
   return (
     <MessageList
@@ -34,7 +34,7 @@ export const AnchoredMessageList = memo(function AnchoredMessageList({
       ref={ref}
       channelId={routeParams.channelId}
       anchor={list.anchor}
-      onReopen={reopenList}
+      onRemount={remountList}
     />
   );
 });

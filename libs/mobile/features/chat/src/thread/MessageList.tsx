@@ -1,5 +1,6 @@
 import { startsMessageGroup, type Message } from '@covey/domain';
 import { createStyles, EmptyState, IconButton, radius, size, spacing } from '@covey/mobile/ui';
+import { PAGE_SIZE } from '@covey/storage';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
@@ -13,8 +14,10 @@ import { useThreadMessages, type ThreadItem } from './useThreadMessages';
 
 const HIGHLIGHT_DURATION_MS = 3000;
 const SCREEN_ROW_COUNT = 14;
-/** Within this offset from the newest message, the list follows new messages. */
-const FOLLOW_OFFSET = 200;
+/** Within this offset from the newest message, the list scrolls to a new message. */
+const AUTOSCROLL_THRESHOLD = 200;
+/** Every send reads the loaded range again, so a return to the newest message drops a longer one. */
+const MAX_RETAINED_ITEM_COUNT = 3 * PAGE_SIZE;
 
 disableMaintenanceNotice();
 
@@ -28,15 +31,15 @@ interface MessageListProps {
   channelId: string;
   /** The message to open at, or null for the newest. */
   anchor: Message | null;
-  /** Asks the parent to mount the list anew at a message out of reach, or at the newest. */
-  onReopen: (messageId?: string) => void;
+  /** Requests a new list at `messageId`, or at the newest message if it is undefined. */
+  onRemount: (messageId?: string) => void;
 }
 
 export function MessageList({
   ref,
   channelId,
   anchor,
-  onReopen,
+  onRemount,
 }: MessageListProps): React.JSX.Element {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
@@ -54,10 +57,10 @@ export function MessageList({
 
   const showMessage = (messageId: string): void => {
     if (scrollToIndex(findIndex(messageId), !isMotionReduced)) setHighlightedId(messageId);
-    else onReopen(messageId);
+    else onRemount(messageId);
   };
   const showLatest = (): void => {
-    if (anchor !== null) onReopen();
+    if (anchor !== null || items.length > MAX_RETAINED_ITEM_COUNT) onRemount();
     else if (items.length > 0) listRef.current.scrollToOffset({ offset: 0, animated: false });
   };
   useImperativeHandle(ref, () => ({ showMessage, showLatest }));
@@ -78,21 +81,22 @@ export function MessageList({
     );
   }
   return (
-    <View style={[styles.container, !isPositioned && styles.hidden]}>
+    // Fabric would otherwise flatten this view when its opacity changes, and move the list.
+    <View collapsable={false} style={[styles.container, !isPositioned && styles.hidden]}>
       <GiftedChat<ThreadItem>
         messages={items}
         messagesContainerRef={listRef}
         renderMessage={({ currentMessage: { message }, previousMessage }) => (
           <MessageRow
             message={message}
-            startsGroup={startsMessageGroup(message, previousMessage?.message)}
+            isGroupStart={startsMessageGroup(message, previousMessage?.message)}
             isHighlighted={message.id === highlightedId}
           />
         )}
         renderDay={({ createdAt }) => <DayDivider time={createdAt} />}
         isDayAnimationEnabled={false}
         renderTypingIndicator={() => null}
-        // The composer and the keyboard handling are outside, so that they outlive a reopened list.
+        // The composer and the keyboard handling are outside, so that they stay mounted when the list remounts.
         renderInputToolbar={() => null}
         disableKeyboardProvider
         keyboardAvoidingViewProps={{ enabled: false }}
@@ -103,13 +107,14 @@ export function MessageList({
           keyboardDismissMode: 'on-drag',
           maintainVisibleContentPosition: {
             minIndexForVisible: 0,
-            autoscrollToTopThreshold: anchor === null ? FOLLOW_OFFSET : undefined,
+            autoscrollToTopThreshold: anchor === null ? AUTOSCROLL_THRESHOLD : undefined,
           },
           onEndReached: loadOlderPage,
           onEndReachedThreshold: 2,
           onStartReached: isPositioned ? loadNewerPage : undefined,
           onStartReachedThreshold: 2,
-          onScroll: ({ contentOffset }) => setIsScrolledBack(contentOffset.y > FOLLOW_OFFSET),
+          onScroll: ({ contentOffset }) =>
+            setIsScrolledBack(contentOffset.y > AUTOSCROLL_THRESHOLD),
           onScrollToIndexFailed,
         }}
       />

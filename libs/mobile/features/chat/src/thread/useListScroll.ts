@@ -3,7 +3,7 @@ import type { FlatList } from 'react-native-gesture-handler';
 
 const POSITION_RETRY_INTERVAL_MS = 50;
 
-export interface ListScroll<Item> {
+interface ListScroll<Item> {
   listRef: RefObject<FlatList<Item>>;
   /** False until the row at `initialIndex` is centered. */
   isPositioned: boolean;

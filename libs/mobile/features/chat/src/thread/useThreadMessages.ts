@@ -8,7 +8,7 @@ export interface ThreadItem extends IMessage {
   message: Message;
 }
 
-export interface ThreadMessages {
+interface ThreadMessages {
   /** Newest first. */
   items: ThreadItem[];
   loadOlderPage: () => void;

@@ -1,4 +1,5 @@
-import { formatVoiceDuration, MAX_VOICE_DURATION_SEC, WAVEFORM_SAMPLE_COUNT } from '@covey/domain';
+import { formatVoiceDuration, MAX_VOICE_DURATION_SEC } from '@covey/domain';
+import { useWakeLock } from '@covey/mobile/core';
 import {
   accentColors,
   ColorDot,
@@ -13,37 +14,43 @@ import {
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { RecordingState } from './VoiceRecording';
+import { useEffect, useSyncExternalStore } from 'react';
+import { useVoicePlayback } from './VoicePlaybackProvider';
+import type { VoiceRecording } from './VoiceRecording';
 import { Waveform } from './Waveform';
 
 /** Until then, a second tap on the record button's position cannot send an empty recording. */
 const MIN_DURATION_SEC = 1;
 const COUNTDOWN_START_SEC = 30;
 
-interface RecordingBarProps extends RecordingState {
+interface RecordingBarProps {
+  recording: VoiceRecording;
   onCancel: PressHandler;
   onStop: PressHandler;
   onSend: PressHandler;
 }
 
 export function RecordingBar({
-  elapsedSec,
-  levels,
+  recording,
   onCancel,
   onStop,
   onSend,
 }: RecordingBarProps): React.JSX.Element {
   const styles = useStyles();
+  const playback = useVoicePlayback();
+  const { elapsedSec, recentLevels } = useSyncExternalStore(
+    recording.subscribeToChanges,
+    recording.getState,
+  );
+  useWakeLock();
+  useEffect(() => playback.acquireRecordingLock(), [playback]);
+
   const isTooShort = elapsedSec < MIN_DURATION_SEC;
   const remainingSec = MAX_VOICE_DURATION_SEC - elapsedSec;
   const timeText =
     remainingSec <= COUNTDOWN_START_SEC
       ? `${formatVoiceDuration(remainingSec)} left`
       : formatVoiceDuration(elapsedSec);
-  const recentLevels = Array.from(
-    { length: WAVEFORM_SAMPLE_COUNT },
-    (_, index) => levels.at(index - WAVEFORM_SAMPLE_COUNT) ?? 0,
-  );
 
   return (
     <Row gap="sm">

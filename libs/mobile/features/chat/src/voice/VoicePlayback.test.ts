@@ -41,6 +41,12 @@ it('stops one attachment when another starts', async () => {
   expect(playback.getState(SECOND_NAME)).toMatchObject({ positionMs: 0, isPaused: false });
 });
 
+it('refuses to play during a recording', async () => {
+  playback.acquireRecordingLock();
+
+  await expect(playback.togglePlayback(FIRST_NAME)).rejects.toThrow('Finish your recording first.');
+});
+
 it('clears the state at the end of the file', async () => {
   await playback.togglePlayback(FIRST_NAME);
 

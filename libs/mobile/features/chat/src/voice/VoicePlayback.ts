@@ -1,7 +1,8 @@
+import { ValidationError } from '@covey/domain';
 import type { VoicePlayer } from '@covey/mobile/core';
 import type { AttachmentStore } from '@covey/storage';
 
-export interface PlaybackState {
+interface PlaybackState {
   attachmentName: string;
   positionMs: number;
   isPaused: boolean;
@@ -11,6 +12,7 @@ export interface PlaybackState {
 export class VoicePlayback {
   private readonly listeners = new Set<() => void>();
   private state: PlaybackState | null = null;
+  private isRecording = false;
 
   constructor(
     private readonly player: VoicePlayer,
@@ -27,7 +29,19 @@ export class VoicePlayback {
     return () => this.listeners.delete(listener);
   };
 
-  togglePlayback(attachmentName: string): Promise<void> {
+  /**
+   * Refuses playback until the returned function is called. On iOS, playback changes the category
+   * of the audio session, which ends a running recording.
+   */
+  acquireRecordingLock(): () => void {
+    this.isRecording = true;
+    return () => {
+      this.isRecording = false;
+    };
+  }
+
+  async togglePlayback(attachmentName: string): Promise<void> {
+    if (this.isRecording) throw new ValidationError('Finish your recording first.');
     const state = this.getState(attachmentName);
     if (state === null) return this.startPlayback(attachmentName);
     this.setState({ ...state, isPaused: !state.isPaused });

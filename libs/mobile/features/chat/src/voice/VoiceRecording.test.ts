@@ -8,16 +8,16 @@ function createRecording() {
   const files = new InMemoryFileSystem();
   const attachments = new AttachmentStore(files, randomUUID);
   const recorder = createFakeVoiceRecorder(files);
-  const listener = { onProgress: jest.fn(), onLimitReached: jest.fn() };
-  return { files, recorder, listener, recording: new VoiceRecording(recorder, attachments) };
+  const onLimitReached = jest.fn();
+  return { files, recorder, onLimitReached, recording: new VoiceRecording(recorder, attachments) };
 }
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('saves the file as an attachment with its duration', async () => {
-  const { files, listener, recording } = createRecording();
-  await recording.startRecording(listener);
+  const { files, onLimitReached, recording } = createRecording();
+  await recording.startRecording(onLimitReached);
   jest.advanceTimersByTime(3000);
 
   const attachment = await recording.saveAttachment();
@@ -27,32 +27,32 @@ it('saves the file as an attachment with its duration', async () => {
 });
 
 it('reports the limit at 5 minutes and not before', async () => {
-  const { listener, recording } = createRecording();
-  await recording.startRecording(listener);
+  const { onLimitReached, recording } = createRecording();
+  await recording.startRecording(onLimitReached);
 
   jest.advanceTimersByTime(299_900);
-  expect(listener.onLimitReached).not.toHaveBeenCalled();
+  expect(onLimitReached).not.toHaveBeenCalled();
   jest.advanceTimersByTime(100);
-  expect(listener.onLimitReached).toHaveBeenCalledTimes(1);
+  expect(onLimitReached).toHaveBeenCalledTimes(1);
 });
 
 it('caps durationSec at 300 when the recorder stops late', async () => {
-  const { listener, recording } = createRecording();
-  await recording.startRecording(listener);
+  const { onLimitReached, recording } = createRecording();
+  await recording.startRecording(onLimitReached);
   jest.advanceTimersByTime(302_000);
 
   expect(await recording.saveAttachment()).toMatchObject({ durationSec: 300 });
 });
 
 it('stops the recorder only after it has started', async () => {
-  const { recorder, listener, recording } = createRecording();
+  const { recorder, onLimitReached, recording } = createRecording();
   jest
     .spyOn(recorder, 'startRecording')
     .mockReturnValue(new Promise((resolve) => setTimeout(resolve, 500)));
-  const stopSpy = jest.spyOn(recorder, 'stopRecording');
-  void recording.startRecording(listener);
+  const stopSpy = jest.spyOn(recorder, 'stopRecording').mockReturnValue(new Promise(jest.fn()));
+  void recording.startRecording(onLimitReached);
 
-  void recording.stopRecording();
+  void recording.saveAttachment();
 
   await jest.advanceTimersByTimeAsync(499);
   expect(stopSpy).not.toHaveBeenCalled();
@@ -61,9 +61,9 @@ it('stops the recorder only after it has started', async () => {
 });
 
 it('refuses a file over 10 MB', async () => {
-  const { files, listener, recording } = createRecording();
+  const { files, onLimitReached, recording } = createRecording();
   jest.spyOn(files, 'getFileSize').mockResolvedValue(10 * 1024 * 1024 + 1);
-  await recording.startRecording(listener);
+  await recording.startRecording(onLimitReached);
 
   await expect(recording.saveAttachment()).rejects.toThrow('over 10 MB');
 });

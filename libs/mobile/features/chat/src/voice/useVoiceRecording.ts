@@ -4,11 +4,11 @@ import { getErrorMessage, useAction, useEnsurePermission, useShowSnackbar } from
 import { useRef, useState } from 'react';
 import { useInterruptionEffect } from './useInterruptionEffect';
 import { useVoicePlayback } from './VoicePlaybackProvider';
-import { INITIAL_RECORDING_STATE, VoiceRecording, type RecordingState } from './VoiceRecording';
+import { VoiceRecording } from './VoiceRecording';
 
-export interface VoiceRecordingControls {
-  /** Null while nothing is being recorded. */
-  recordingState: RecordingState | null;
+interface VoiceRecordingControls {
+  /** Stays set until the file is saved, so that no second recording can start before then. */
+  activeRecording: VoiceRecording | null;
   startRecording: () => void;
   /** Resolves to the saved recording, or to null if there is none or saving failed. */
   stopRecording: () => Promise<Attachment | null>;
@@ -24,22 +24,26 @@ export function useVoiceRecording(
   const playback = useVoicePlayback();
   const ensurePermission = useEnsurePermission();
   const showSnackbar = useShowSnackbar();
-  const recordingRef = useRef<VoiceRecording | null>(null);
-  const [recordingState, setRecordingState] = useState<RecordingState | null>(null);
+  const runningRecordingRef = useRef<VoiceRecording | null>(null);
+  const [activeRecording, setActiveRecording] = useState<VoiceRecording | null>(null);
 
   const setRecording = (recording: VoiceRecording | null): void => {
-    recordingRef.current = recording;
-    setRecordingState(recording && INITIAL_RECORDING_STATE);
+    runningRecordingRef.current = recording;
+    setActiveRecording(recording);
   };
 
   const stopRecording = async (): Promise<Attachment | null> => {
-    const recording = recordingRef.current;
+    const recording = runningRecordingRef.current;
     if (recording === null) return null;
-    setRecording(null);
-    return recording.saveAttachment().catch((error: unknown) => {
+    runningRecordingRef.current = null;
+    try {
+      return await recording.saveAttachment();
+    } catch (error) {
       showSnackbar({ message: getErrorMessage(error, 'Couldn’t save the recording.') });
       return null;
-    });
+    } finally {
+      setActiveRecording(null);
+    }
   };
 
   const stopAutomatically = async (message: string): Promise<void> => {
@@ -56,16 +60,14 @@ export function useVoiceRecording(
     const recording = new VoiceRecording(voiceRecorder, attachments);
     setRecording(recording);
     try {
-      await recording.startRecording({
-        onProgress: setRecordingState,
-        onLimitReached: () =>
-          void stopAutomatically('Recording stopped at 5 minutes, the longest it can be'),
-      });
+      await recording.startRecording(
+        () => void stopAutomatically('Recording stopped at 5 minutes, the longest it can be'),
+      );
     } catch (error) {
       setRecording(null);
       throw error;
     }
   }, 'Couldn’t start recording. Another app may be using the microphone.');
 
-  return { recordingState, startRecording, stopRecording };
+  return { activeRecording, startRecording, stopRecording };
 }

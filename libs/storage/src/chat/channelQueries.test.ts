@@ -45,6 +45,15 @@ describe('listChannelSummaries', () => {
     expect(listChannelSummaries(store)[0]?.lastMessage?.preview).toBe('Second');
   });
 
+  it('previews a channel whose last message is older than 100 messages of another', () => {
+    insertMessage(insertChannel('Inactive').id, 'Old', '2020-01-06');
+    store.runTransaction(() => {
+      for (let index = 0; index < 100; index++) insertMessage(DEFAULT_CHANNEL_ID, 'New');
+    });
+
+    expect(listChannelSummaries(store)[1]?.lastMessage?.preview).toBe('Old');
+  });
+
   it('has no preview for a channel that no fronter belongs to', () => {
     insertMessage(insertChannel('Private', [beeId]).id, 'Secret');
     startFront(atlasId);

@@ -6,6 +6,7 @@ import { Divider } from '../lists/Divider';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { createStyles } from '../theme/createStyles';
+import { getListItemMarker } from './getListItemMarker';
 import { MarkdownInline } from './MarkdownInline';
 import { narrowTokens, parseMarkdown } from './parseMarkdown';
 
@@ -16,18 +17,13 @@ interface BlockProps<BlockToken> {
   variant: BodyVariant;
 }
 
-function getListMarker(list: Tokens.List, item: Tokens.ListItem, index: number): string {
-  if (item.task) return item.checked ? '☑' : '☐';
-  return list.ordered ? `${Number(list.start) + index}.` : '•';
-}
-
 function ListBlock({ token, variant }: BlockProps<Tokens.List>): React.JSX.Element {
   return (
     <Stack gap="xs">
       {token.items.map((item, index) => (
         <Row key={index} gap="sm" align="flex-start">
           <Text variant={variant} tone="textSecondary">
-            {getListMarker(token, item, index)}
+            {getListItemMarker(item) ?? '•'}
           </Text>
           <Stack isFlexible>
             <Blocks tokens={item.tokens} variant={variant} />
@@ -56,12 +52,6 @@ function Block({ token, variant }: BlockProps<MarkedToken>): ReactNode {
   const styles = useStyles();
 
   switch (token.type) {
-    case 'paragraph':
-      return (
-        <Text selectable variant={variant}>
-          <MarkdownInline tokens={token.tokens} />
-        </Text>
-      );
     case 'heading':
       return (
         <Text

@@ -58,6 +58,7 @@ function InlineToken({ token }: { token: MarkedToken }): ReactNode {
       );
     case 'br':
       return '\n';
+    case 'paragraph':
     case 'text':
       return token.tokens === undefined ? token.text : <MarkdownInline tokens={token.tokens} />;
     case 'escape':

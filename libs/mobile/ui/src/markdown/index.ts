@@ -1,2 +1,2 @@
 export { Markdown } from './Markdown';
-export { getPlainText } from './parseMarkdown';
+export { getPlainText } from './getPlainText';

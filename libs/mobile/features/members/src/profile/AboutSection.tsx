@@ -19,13 +19,17 @@ import { formatCustomFieldValue } from '../custom-fields/formatCustomFieldValue'
 
 const MAX_INLINE_TEXT_LENGTH = 30;
 
+function isLongOrFormatted(text: string): boolean {
+  // A value such as "-" or "---" has no plain text, and is shown as typed.
+  return text.length > MAX_INLINE_TEXT_LENGTH || ![text, ''].includes(getPlainText(text));
+}
+
 function FilledFieldRow({ field }: { field: FilledCustomField }): React.JSX.Element {
   const { formatDate } = useDateFormatter();
   const { label, type } = field.definition;
   const text = formatCustomFieldValue(field, (localDate) => formatDate(localDate, 'long'));
-  const isLongOrFormatted = type === 'text' && getPlainText(text, MAX_INLINE_TEXT_LENGTH) !== text;
 
-  if (isLongOrFormatted) {
+  if (type === 'text' && isLongOrFormatted(text)) {
     return (
       <Stack gap="xs" style={styles.row}>
         <Text tone="textSecondary">{label}</Text>

@@ -96,6 +96,22 @@ it('announces a field error to the screen reader', async () => {
   );
 });
 
+it.each([
+  ['a picker', true, ['Front', 'Add a past session']],
+  ['a text input', false, ['Members', 'New member']],
+])(
+  'with an error on %s, shows the notice above the form: %s',
+  async (_fieldKind, isExpected, [tabLabel, buttonLabel]) => {
+    await launchApp('minimal');
+    await pressButtons('Atlas', tabLabel);
+    await fireEventAsync.press(screen.getByLabelText(buttonLabel));
+
+    await pressButtons('Save');
+
+    expect(screen.queryByText(/^Not saved yet/) !== null).toBe(isExpected);
+  },
+);
+
 it('closes a sheet with the Android back button', async () => {
   const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
   await launchApp('empty');

@@ -43,6 +43,13 @@ it('opens the time dialog on the picked day', () => {
   expect(getOpenDialog()).toMatchObject({ mode: 'time', value: new Date('2027-01-05T12:00:00Z') });
 });
 
+it('skips the date dialog when the range is within one day', () => {
+  const range = { minimumDate: new Date('2027-01-08T00:00:00Z'), maximumDate: props.value };
+  render(<AndroidDateTimePicker {...props} {...range} />);
+
+  expect(getOpenDialog().mode).toBe('time');
+});
+
 it('confirms the picked time without seconds', () => {
   render(<AndroidDateTimePicker {...props} />);
   confirmDialog('2027-01-05T12:00:00Z');

@@ -1,7 +1,20 @@
 import type { DateTimePickerProps } from '@covey/mobile/core';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { normalizePickedDate } from './normalizePickedDate';
+
+function getFirstDialogMode({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+}: DateTimePickerProps): 'date' | 'time' {
+  const isDayFixed = [minimumDate, maximumDate].every(
+    (limit) => limit !== undefined && isSameDay(limit, value),
+  );
+  return mode === 'datetime' && isDayFixed ? 'time' : 'date';
+}
 
 /** Android has no combined dialog, so `datetime` opens a date dialog and then a time dialog. */
 export function AndroidDateTimePicker(props: DateTimePickerProps): null {
@@ -39,7 +52,7 @@ export function AndroidDateTimePicker(props: DateTimePickerProps): null {
       else confirmDate(date);
     }
 
-    openDialog('date', value);
+    openDialog(getFirstDialogMode(initialProps), value);
     return () => {
       if (openDialogMode !== null) void DateTimePickerAndroid.dismiss(openDialogMode);
       openDialogMode = null;

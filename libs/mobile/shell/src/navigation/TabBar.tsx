@@ -1,9 +1,6 @@
 import { TAB_ROUTE_NAMES, useMemberTerm, type TabName } from '@covey/mobile/core';
 import { createStyles, Icon, radius, size, spacing, Text, Touchable } from '@covey/mobile/ui';
-import {
-  BottomTabBarHeightCallbackContext,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
+import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -56,7 +53,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): React.JSX.Ele
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): React.JSX.Element {
   const styles = useStyles();
-  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const reportLayout = use(TabBarLayoutCallbackContext);
   const insetStyle = {
     paddingBottom: Math.max(insets.bottom, spacing.xs),
     paddingLeft: insets.left,
@@ -72,7 +69,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): React.
   return (
     <View
       {...TAB_BAR_ROLE_PROPS}
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}
       style={[styles.bar, insetStyle]}
     >
       {state.routes.map(({ name, key }, index) => (

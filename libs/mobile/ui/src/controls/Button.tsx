@@ -1,11 +1,14 @@
 import { radius, size, spacing } from '@covey/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
+import { useWindowDimensions } from 'react-native';
 import { Spinner } from '../feedback/Spinner';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable, type PressHandler } from '../primitives/Touchable';
 import { createStyles } from '../theme/createStyles';
 import type { ColorRole } from '../theme/theme';
+
+const FLEXIBLE_BASE_WIDTH = 120;
 
 const CONTENT_TONES = {
   primary: 'onPrimary',
@@ -36,6 +39,7 @@ export function Button({
   isFlexible = false,
 }: ButtonProps): React.JSX.Element {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const tone = CONTENT_TONES[variant];
 
   return (
@@ -49,7 +53,7 @@ export function Button({
         styles.button,
         styles[variant],
         isDisabled && styles.disabled,
-        isFlexible && styles.flexible,
+        isFlexible && [styles.flexible, { flexBasis: FLEXIBLE_BASE_WIDTH * fontScale }],
       ]}
     >
       {isLoading ? (
@@ -85,5 +89,5 @@ const useStyles = createStyles(({ colors }) => ({
   destructive: { backgroundColor: colors.error },
   text: {},
   disabled: { opacity: 0.4 },
-  flexible: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
 }));

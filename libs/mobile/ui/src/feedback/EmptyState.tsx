@@ -15,6 +15,8 @@ export interface EmptyStateProps extends IllustrationProps {
   message: string;
   action?: ButtonProps;
   secondaryAction?: ButtonProps;
+  /** Keeps the content above an open keyboard. */
+  isTopAligned?: boolean;
   children?: ReactNode;
 }
 
@@ -24,11 +26,15 @@ export function EmptyState({
   message,
   action,
   secondaryAction,
+  isTopAligned = false,
   children,
   ...illustrationProps
 }: EmptyStateProps): React.JSX.Element {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, isTopAligned && styles.topAligned]}
+    >
       <Illustration {...illustrationProps} />
       <Stack gap="xs" aria-live="polite" style={styles.text}>
         <Text role="heading" variant="title" align="center">
@@ -54,6 +60,7 @@ export function EmptyState({
 export function NoResultsState({ onClear }: { onClear: () => void }): React.JSX.Element {
   return (
     <EmptyState
+      isTopAligned
       icon={SearchX}
       title="No matches"
       message="Try another spelling or fewer words."
@@ -91,6 +98,7 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     paddingBottom: 2 * spacing.xxl,
   },
+  topAligned: { justifyContent: 'flex-start' },
   text: { width: '100%', maxWidth: 310 },
   action: { minWidth: 152 },
   progress: { width: 240, height: 20 },

@@ -24,8 +24,8 @@ export function useFormSubmit<Values extends FieldValues>(
     } catch (error) {
       const message = getErrorMessage(error);
       const field = error instanceof ValidationError ? error.field : null;
-      if (field !== null && field in values) form.setError(field as FieldPath<Values>, { message });
-      else setErrorMessage(message);
+      if (field === null || !(field in values)) setErrorMessage(message);
+      else form.setError(field as FieldPath<Values>, { message }, { shouldFocus: true });
     }
   };
   const [submitForm] = useAction(() => {

@@ -1,7 +1,12 @@
 import { useAppNavigation } from '@covey/mobile/core';
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useFormState,
+  type FieldError,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { Notice } from '../feedback/Notice';
 import { useFormSubmit } from '../forms/useFormSubmit';
 import { useConfirmation } from '../sheets/useConfirmation';
@@ -18,6 +23,13 @@ const DISCARD_CONFIRMATION = {
   cancelLabel: 'Keep editing',
   isDestructive: true,
 };
+
+/** An invalid text input scrolls into view by taking the focus. Other fields can be off screen. */
+function hasUnfocusableError(errors: object): boolean {
+  return (Object.values(errors) as FieldError[]).some(
+    ({ ref }) => ref === undefined || !('focus' in ref),
+  );
+}
 
 export interface FormScreenProps<Values extends FieldValues, Result> {
   title: string;
@@ -45,7 +57,7 @@ export function FormScreen<Values extends FieldValues, Result>({
   const navigation = useAppNavigation();
   const goBack = useGoBack();
   const requestConfirmation = useConfirmation();
-  const { isDirty } = useFormState({ control: form.control });
+  const { errors, isDirty } = useFormState({ control: form.control });
   const isFinishedRef = useRef(false);
 
   const leaveForm = (navigateAway = goBack): void => {
@@ -68,6 +80,10 @@ export function FormScreen<Values extends FieldValues, Result>({
     });
   });
 
+  const fieldErrorNotice = hasUnfocusableError(errors) && (
+    <Notice kind="warning" message="Not saved yet. Something below needs a change." />
+  );
+
   return (
     <Screen
       header={
@@ -77,7 +93,9 @@ export function FormScreen<Values extends FieldValues, Result>({
           confirmAction={{ label: saveLabel, onPress: submitForm }}
         />
       }
-      toolbar={errorMessage !== null && <Notice kind="error" message={errorMessage} />}
+      toolbar={
+        errorMessage === null ? fieldErrorNotice : <Notice kind="error" message={errorMessage} />
+      }
     >
       <ScrollContent gap="lg">
         <LeaveFormContext value={leaveForm}>{children}</LeaveFormContext>

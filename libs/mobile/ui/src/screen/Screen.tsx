@@ -1,5 +1,5 @@
 import { spacing } from '@covey/design-tokens';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -42,7 +42,7 @@ export function Screen({
 }: ScreenProps): React.JSX.Element {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const tabBarHeight = use(BottomTabBarHeightContext);
+  const tabBarHeight = use(TabBarLayoutContext)?.height;
   const keyboardOffset = { opened: tabBarHeight ?? insets.bottom };
   const safeAreaStyle = {
     paddingTop: Math.max(insets.top, spacing.sm),

@@ -3,7 +3,7 @@ import { useAnnouncement } from '../device/useAnnouncement';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 
-const QUESTION = 'Discard what you typed?';
+const QUESTION = 'Discard your changes?';
 
 interface DiscardPromptProps {
   onDiscard: () => void;

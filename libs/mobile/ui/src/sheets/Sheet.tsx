@@ -15,7 +15,7 @@ const ANIMATION_CONFIG = { duration: duration.standard };
 export interface SheetProps extends SheetContentProps {
   /** Called when the user closes the sheet by the backdrop, a swipe or the back button. */
   onDismiss?: () => void;
-  /** While true, dismissing the sheet first asks whether to discard what was typed. */
+  /** While true, dismissing the sheet first asks whether to discard the input. */
   hasUnsavedInput?: boolean;
 }
 

@@ -9,7 +9,9 @@ type SheetResultRequester = <Result>(
 export function useSheetResult(): SheetResultRequester {
   const openSheet = useOpenSheet();
 
-  return async <Result>(renderSheet: (setResult: (result: Result) => void) => ReactElement) => {
+  return async <Result>(
+    renderSheet: (setResult: (result: Result) => void) => ReactElement,
+  ): Promise<Result | null> => {
     let sheetResult: Result | null = null;
     await openSheet(
       renderSheet((result) => {

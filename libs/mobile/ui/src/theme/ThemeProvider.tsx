@@ -1,8 +1,6 @@
 import { useDeviceServices, useDeviceSetting } from '@covey/mobile/core';
-import { createContext, use, useEffect, useMemo, type PropsWithChildren } from 'react';
+import { createContext, use, useEffect, type PropsWithChildren } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
-import { buildPaperTheme } from './paperTheme';
 import { DARK_THEME, LIGHT_THEME, type Theme } from './theme';
 
 const ThemeContext = createContext(LIGHT_THEME);
@@ -17,13 +15,12 @@ export function ThemeProvider({ children }: PropsWithChildren): React.JSX.Elemen
   const systemScheme = useColorScheme();
   const scheme = themeMode === 'auto' ? systemScheme : themeMode;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
-  const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
   useEffect(() => display.setThemeMode(themeMode), [display, themeMode]);
 
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
+      {children}
     </ThemeContext>
   );
 }

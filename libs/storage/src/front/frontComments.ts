@@ -37,6 +37,9 @@ export function updateFrontComment(
   input: FrontCommentInput,
   baseline: FrontCommentInput,
 ): void {
+  if (store.getRecord('FrontComment', commentId) === null) {
+    throw new ValidationError('This comment was deleted. Restore it to save your changes.');
+  }
   store.updateRecord(
     'FrontComment',
     commentId,

@@ -13,10 +13,15 @@ import {
   insertTestSession,
 } from '@covey/test/front/createFrontTestStore';
 import { TEST_START_TIME, TestClock } from '@covey/test/storage/createTestStore';
-import { deleteRecord, type RecordStore } from '../records';
+import { deleteRecord, deleteRecordForever, type RecordStore } from '../records';
 import { addFrontComment, listFrontComments } from './frontComments';
 import { getFrontSession, listFronterIds, listOpenSessions } from './fronterQueries';
-import { addFrontSession, restoreFrontSession, updateFrontSession } from './sessionCommands';
+import {
+  addFrontSession,
+  restoreFrontSession,
+  setFrontSessionNote,
+  updateFrontSession,
+} from './sessionCommands';
 import { switchFront } from './switchCommands';
 
 let clock: TestClock;
@@ -118,6 +123,35 @@ describe('updateFrontSession', () => {
       'The end must be after the start.',
     );
     expect(getFrontSession(store, session.id)!.start).toBe(session.start);
+  });
+
+  it('restores the comments of a session that was deleted while the form was open', () => {
+    const session = insertTestSession(store, ATLAS_ID, '09:00', '10:00');
+    addFrontComment(store, session.id, { authorMemberId: BEE_ID, text: 'Thanks' });
+    deleteRecord(store, 'FrontSession', session.id);
+
+    editSession(session, { note: 'Groceries' });
+
+    expect(listFrontComments(store, session.id)).toMatchObject([{ text: 'Thanks' }]);
+  });
+});
+
+describe('setFrontSessionNote', () => {
+  it('stores the trimmed note', () => {
+    const { id } = insertTestSession(store, ATLAS_ID, '09:00', '10:00');
+
+    setFrontSessionNote(store, id, ' Groceries ', null);
+
+    expect(getFrontSession(store, id)!.note).toBe('Groceries');
+  });
+
+  it('refuses a session that was deleted forever while the sheet was open', () => {
+    const { id } = insertTestSession(store, ATLAS_ID, '09:00', '10:00');
+    deleteRecordForever(store, 'FrontSession', id);
+
+    expect(() => setFrontSessionNote(store, id, 'Groceries', null)).toThrow(
+      'This session was deleted',
+    );
   });
 });
 

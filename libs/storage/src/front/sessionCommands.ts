@@ -16,7 +16,7 @@ import { canMemberFront, listOpenSessions } from './fronterQueries';
 import { listSucceedingSessions } from './reconcileOpenSessions';
 import { correctCofrontFlags } from './switchCommands';
 
-/** Returns why `session` cannot be open, in words for users, or null if it can. */
+/** Returns the user-facing reason why `session` cannot be open, or null if it can. */
 function findOpenSessionConflict(reader: RecordReader, session: FrontSession): string | null {
   if (!canMemberFront(reader, session.memberId)) {
     return 'They’re archived or deleted, so this session needs an end.';
@@ -59,8 +59,10 @@ export function updateFrontSession(
       assertFrontTimeIsPast(fields[field], field, store.getNow());
   }
   store.runTransaction(() => {
+    // Another device may have deleted the session while the form was open.
+    restoreFrontSession(store, sessionId);
     const session = store.updateRecord('FrontSession', sessionId, fields, baseline);
-    // Another device may have changed the time that this edit left alone.
+    // Another device may have changed the time that this edit did not change.
     parseInput(frontSessionInputSchema, session);
     enforceOpenSessionRules(store, session);
   });
@@ -72,6 +74,9 @@ export function setFrontSessionNote(
   note: string | null,
   baselineNote: string | null,
 ): void {
+  if (store.getRecord('FrontSession', sessionId) === null) {
+    throw new ValidationError('This session was deleted. Restore it to save the note.');
+  }
   store.updateRecord(
     'FrontSession',
     sessionId,

@@ -7,6 +7,7 @@ import {
   getTestTimestamp,
   insertTestSession,
 } from '@covey/test/front/createFrontTestStore';
+import { insertTestRecord } from '@covey/test/storage/buildTestRecord';
 import { TEST_START_TIME } from '@covey/test/storage/createTestStore';
 import type { RecordStore } from '../records';
 import { listFronterIds, listOpenSessions } from './fronterQueries';
@@ -98,6 +99,12 @@ describe('switchFront', () => {
     expect(() =>
       switchFront(store, { memberIds: [BEE_ID], start: getTestTimestamp('09:00') }),
     ).toThrow('Choose a time after the last switch');
+  });
+
+  it.each(['archived', 'deleted'])('refuses a member who is %s', (state) => {
+    const { id } = insertTestRecord(store, 'Member', { [state]: true });
+
+    expect(() => switchFront(store, { memberIds: [ATLAS_ID, id] })).toThrow('archived or deleted');
   });
 
   it('refuses a start time in the future', () => {

@@ -4,11 +4,12 @@ import {
   parseInput,
   planSwitch,
   switchInputSchema,
+  ValidationError,
   type FrontSession,
   type SwitchInput,
 } from '@covey/domain';
 import type { RecordStore } from '../records';
-import { listOpenSessions } from './fronterQueries';
+import { canMemberFront, listOpenSessions } from './fronterQueries';
 
 /** Call this after a write that can reorder the open sessions, or reconciliation would end one. */
 export function correctCofrontFlags(store: RecordStore): void {
@@ -20,6 +21,9 @@ export function correctCofrontFlags(store: RecordStore): void {
 /** Records a switch. Choosing exactly the current fronters changes nothing. */
 export function switchFront(store: RecordStore, input: SwitchInput): void {
   const request = parseInput(switchInputSchema, input);
+  if (!request.memberIds.every((memberId) => canMemberFront(store, memberId))) {
+    throw new ValidationError('Someone you chose has been archived or deleted.');
+  }
   const plan = planSwitch(listOpenSessions(store), request, store.getNow());
   store.runTransaction(() => {
     for (const { id, end } of plan.endedSessions) store.updateRecord('FrontSession', id, { end });

@@ -7,6 +7,12 @@ async function switchInSheet(app: PreviewApp, name: string) {
   await app.pressButton(`Switch to ${name}`);
 }
 
+async function addCofronter(app: PreviewApp, name: string) {
+  await app.pressButton('Co-front');
+  await app.getByRole('checkbox', new RegExp(`^${name}`)).click();
+  await app.pressButton(`Add ${name} to the front`);
+}
+
 async function pickSessionTime(app: PreviewApp, label: 'Start' | 'End', time: string) {
   await app.pressButton(new RegExp(`^${label}:`));
   await app.pickDateTime(time);
@@ -50,7 +56,7 @@ test('acceptance 4: an end before the start blocks the save', async ({ app }) =>
   await expect(app.getByText('The end must be after the start.')).toBeVisible();
   await app.pressButton('Cancel');
   await app.pressButton('Discard');
-  await expect(app.getByTestId('session-end')).toContainText('Still fronting');
+  await expect(app.getByTestId('session-time')).toHaveText([/14:40/, /Still fronting/]);
 });
 
 test('Undo returns the front to the session before the switch', async ({ app }) => {
@@ -78,17 +84,21 @@ test('keeps a backdated switch and its note after a restart', async ({ app }) =>
   await expect(app.getByTestId('open-session')).toHaveText([/BeeSince 15:25.*On the bus/]);
 });
 
-test('ends one session, then all of them', async ({ app }) => {
-  await app.pressButton('Co-front');
-  await app.getByRole('checkbox', /^Bee/).click();
-  await app.getByRole('checkbox', /^Not sure/).click();
-  await app.pressButton('Add Bee and Not sure to the front');
+test('End front ends only that session', async ({ app }) => {
+  await addCofronter(app, 'Bee');
   await app.openTab('Front');
 
-  await app.pressButton('End front for Bee');
-  await expect(app.getByTestId('open-session')).toHaveText([/Atlas/, /Not sure/]);
+  await app.pressButton('End front for Atlas');
+
+  await expect(app.getByTestId('open-session')).toHaveText([/Bee/]);
+});
+
+test('Clear front ends every session', async ({ app }) => {
+  await addCofronter(app, 'Bee');
+  await app.openTab('Front');
 
   await app.pressButton('Clear front');
+
   await expect(app.getByText('Nobody is fronting')).toBeVisible();
 });
 
@@ -137,19 +147,23 @@ test('Undo restores a deleted session with its comment', async ({ app }) => {
   await expect(app.getByTestId('front-comment')).toHaveText([/Atlas.*Called the dentist/]);
 });
 
-test('shows hours and co-front pairs for the chosen dates', async ({ app }) => {
-  await app.pressButton('Co-front');
-  await app.getByRole('checkbox', /^Bee/).click();
-  await app.pressButton('Add Bee to the front');
+test('shows patterns for the last 7 days', async ({ app }) => {
+  await addCofronter(app, 'Bee');
   await app.page.clock.fastForward('02:00:00');
   await app.openTab('Front');
   await app.getByRole('radio', 'Patterns').click();
 
   await expect(app.getByTestId('member-hours')).toHaveText([/Atlas3 h/, /Bee2 h/]);
   await expect(app.getByTestId('cofront-pair')).toHaveText([/Atlas and Bee2 h/]);
+});
+
+test('limits patterns to a custom date range', async ({ app }) => {
+  await app.openTab('Front');
+  await app.getByRole('radio', 'Patterns').click();
 
   await app.getByRole('radio', 'Custom').click();
   await app.pressButton(/^To:/);
   await app.pickDateTime('2027-01-07');
+
   await expect(app.getByText('No patterns for these days')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { test } from '../support/fixtures';
 test('the switch sheet', async ({ app }) => {
   await app.launchApp({ sample: 'typical' });
   await app.pressButton('Switch');
+  await app.captureScreen('front-switch-no-selection');
   await app.getByRole('checkbox', /^Atlas/).click();
   await app.captureScreen('front-switch');
 
@@ -100,4 +101,18 @@ test('with extreme content', async ({ app }) => {
   await app.pressButton('Back');
   await app.pressButton('Clear front');
   await app.captureScreen('front-timeline-cleared');
+});
+
+test.describe('with a 12-hour clock', () => {
+  test.use({ locale: 'en-US' });
+
+  test('Home, the timeline and patterns', async ({ app }) => {
+    await app.launchApp({ sample: 'typical' });
+    await app.captureScreen('home-12-hour');
+    await app.openTab('Front');
+    await app.captureScreen('front-timeline-12-hour');
+    await app.getByRole('radio', 'Patterns').click();
+    await app.getByRole('img', /^Switches by hour/).scrollIntoViewIfNeeded();
+    await app.captureScreen('front-patterns-12-hour');
+  });
 });

@@ -71,8 +71,8 @@ export function getActivityCounts(summary: ActivitySummary): ActivityCounts {
   };
 }
 
-/** Someone who fronts for the first time has missed nothing, unless a note was left for them. */
-export function hasMissedActivity(summary: ActivitySummary): boolean {
+/** On a member's first front, only the notes for that member count as new activity. */
+export function hasNewActivity(summary: ActivitySummary): boolean {
   if (!summary.period.hasFrontedBefore) return summary.notesForMember.totalCount > 0;
   return (
     summary.frontSpans.length > 0 ||

@@ -11,8 +11,8 @@ export interface AwayPeriod {
 }
 
 /**
- * Returns the member's latest absence, given their newest `spans`. Sessions that touch or overlap
- * are one stay, because a switch ends and restarts the session of someone who remains in front.
+ * Returns the member's latest absence, given their newest `spans`. Adjacent or overlapping spans
+ * count as one, because a switch ends and restarts the session of a member who remains in front.
  */
 export function getAwayPeriod(
   member: Pick<Member, 'createdAt'>,
@@ -38,4 +38,19 @@ export function isActivitySummaryUnread(
 ): boolean {
   if (period.end === null) return false;
   return summaryReadAt === null || Date.parse(summaryReadAt) < period.end;
+}
+
+/**
+ * Whether a note that is tagged to `member` belongs in the summary of `period`. One from another
+ * member remains until a summary is marked as read, so that a brief front cannot drop it unread.
+ */
+export function isNoteNewToMember(
+  { createdAt, authorMemberId }: { createdAt: number; authorMemberId: string | null },
+  { id, summaryReadAt }: Pick<Member, 'id' | 'summaryReadAt'>,
+  period: AwayPeriod,
+): boolean {
+  const isInPeriod = createdAt >= period.start && createdAt < (period.end ?? Infinity);
+  const isFromOtherMember = authorMemberId !== null && authorMemberId !== id;
+  const isUnread = summaryReadAt === null || createdAt > Date.parse(summaryReadAt);
+  return isInPeriod || (isFromOtherMember && isUnread);
 }

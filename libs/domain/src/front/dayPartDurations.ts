@@ -1,10 +1,10 @@
 import { sumSpanDurations, type MemberDuration } from './frontDurations';
 import type { ClippedSpan } from './frontSpans';
 
-export const DAY_PARTS = ['night', 'morning', 'afternoon', 'evening'] as const;
+const DAY_PARTS = ['night', 'morning', 'afternoon', 'evening'] as const;
 export const DAY_PART_HOUR_COUNT = 6;
 
-export type DayPart = (typeof DAY_PARTS)[number];
+type DayPart = (typeof DAY_PARTS)[number];
 
 export interface DayPartDurations {
   dayPart: DayPart;
@@ -13,7 +13,7 @@ export interface DayPartDurations {
   durations: MemberDuration[];
 }
 
-function locateDayPart(time: number): { index: number; end: number } {
+function getDayPartAt(time: number): { index: number; end: number } {
   const date = new Date(time);
   const index = Math.floor(date.getHours() / DAY_PART_HOUR_COUNT);
   return { index, end: date.setHours((index + 1) * DAY_PART_HOUR_COUNT, 0, 0, 0) };
@@ -25,13 +25,13 @@ export function listDayPartDurations(spans: readonly ClippedSpan[]): DayPartDura
   // Local time conversion is slow, so spans that start in the same part share one lookup.
   let startPart = { index: 0, end: -Infinity };
   for (const { memberId, start, end } of spans) {
-    if (start >= startPart.end) startPart = locateDayPart(start);
+    if (start >= startPart.end) startPart = getDayPartAt(start);
     let part = startPart;
     let partStart = start;
     while (part.end < end && part.end > partStart) {
       spansByPart[part.index]?.push({ memberId, start: partStart, end: part.end });
       partStart = part.end;
-      part = locateDayPart(partStart);
+      part = getDayPartAt(partStart);
     }
     spansByPart[part.index]?.push({ memberId, start: partStart, end });
   }

@@ -1,5 +1,10 @@
 import { buildTestSpan } from '@covey/test/front/buildTestSpan';
-import { assignFrontLanes, getRangeFraction, listHourTicks } from './frontBarLayout';
+import {
+  assignFrontLanes,
+  getRangeFraction,
+  listHourTicks,
+  listLaneSegments,
+} from './frontBarLayout';
 import { getLocalDatesRange, type FrontSpan, type TimeRange } from './frontSpans';
 
 describe('assignFrontLanes', () => {
@@ -33,12 +38,33 @@ describe('assignFrontLanes', () => {
     ]);
   });
 
-  it('fits any number of simultaneous sessions in eight lanes', () => {
+  it('fits any number of simultaneous sessions in three lanes', () => {
     const spans = Array.from({ length: 20 }, (_, index) =>
       buildTestSpan(`member${index}`, '2027-01-08T08:00', null),
     );
 
-    expect(listLaneMembers(spans).map((lane) => lane.length)).toEqual([1, 1, 1, 1, 1, 1, 1, 13]);
+    expect(listLaneMembers(spans).map((lane) => lane.length)).toEqual([1, 1, 18]);
+  });
+});
+
+describe('listLaneSegments', () => {
+  const buildSpan = (memberId: string, start: number, end: number) => ({
+    memberId,
+    start,
+    end,
+    isCofront: true,
+  });
+
+  it('adds no segment for consecutive spans', () => {
+    expect(listLaneSegments([buildSpan('atlas', 0, 10), buildSpan('bee', 10, 20)])).toHaveLength(2);
+  });
+
+  it('adds one segment for the interval in which several spans overlap', () => {
+    const lane = [buildSpan('atlas', 0, 100), buildSpan('bee', 10, 30), buildSpan('cass', 20, 40)];
+
+    expect(listLaneSegments(lane).slice(lane.length)).toEqual([
+      { start: 10, end: 40, memberIds: ['atlas', 'bee', 'cass'] },
+    ]);
   });
 });
 

@@ -1,14 +1,18 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { clipSpans, type ClippedSpan, type FrontSpan, type TimeRange } from './frontSpans';
 
-const MAX_LANE_COUNT = 8;
+const MAX_LANE_COUNT = 3;
 const MAX_TICK_INTERVAL_COUNT = 4;
 const TICK_HOUR_STEPS = [1, 2, 3, 4];
 const WHOLE_DAY_TICK_HOUR_STEP = 6;
 
+export interface FrontSegment extends TimeRange {
+  memberIds: string[];
+}
+
 /**
  * Distributes the parts of `spans` in `range` over lanes. Lane 0 holds main sessions; co-fronts and
- * overlaps take the first later lane that is free, and the last lane takes whatever fits nowhere.
+ * overlaps take the first later lane that is free, and the last lane takes the overflow.
  */
 export function assignFrontLanes(
   spans: readonly FrontSpan[],
@@ -25,6 +29,31 @@ export function assignFrontLanes(
     else lane.push(span);
   }
   return lanes;
+}
+
+/** Returns one segment per span of `lane`, then one per interval in which several spans overlap. */
+export function listLaneSegments(lane: readonly ClippedSpan[]): FrontSegment[] {
+  const overlaps: FrontSegment[] = [];
+  let lastEndingSpan: ClippedSpan | undefined;
+  for (const span of lane) {
+    if (lastEndingSpan !== undefined && span.start < lastEndingSpan.end) {
+      const end = Math.min(span.end, lastEndingSpan.end);
+      const overlap = overlaps.at(-1);
+      if (overlap !== undefined && span.start < overlap.end) {
+        overlap.end = Math.max(overlap.end, end);
+        overlap.memberIds.push(span.memberId);
+      } else {
+        overlaps.push({
+          start: span.start,
+          end,
+          memberIds: [lastEndingSpan.memberId, span.memberId],
+        });
+      }
+    }
+    if (span.end > (lastEndingSpan?.end ?? -Infinity)) lastEndingSpan = span;
+  }
+  const segments = lane.map(({ start, end, memberId }) => ({ start, end, memberIds: [memberId] }));
+  return [...segments, ...overlaps];
 }
 
 /** Returns where `time` lies in `range`, from 0 to 1. */

@@ -5,7 +5,7 @@ function compareByStart(first: FrontSession, second: FrontSession): number {
   return compareStrings(first.start, second.start) || compareStrings(first.id, second.id);
 }
 
-/** Sorts open sessions for display: the main fronter, then the co-fronters as they arrived. */
+/** Sorts open sessions for display: the main fronter, then the co-fronters by start. */
 export function sortOpenSessions(openSessions: readonly FrontSession[]): FrontSession[] {
   return [...openSessions].sort(
     (first, second) =>

@@ -3,7 +3,7 @@ import { ValidationError } from '../validation';
 import { assertFrontTimeIsPast, type SwitchRequest } from './frontInputs';
 import { getValidSessionEnd } from './openSessionRules';
 
-export interface SwitchPlan {
+interface SwitchPlan {
   endedSessions: Pick<FrontSession, 'id' | 'end'>[];
   newSessions: FieldsOf<'FrontSession'>[];
 }
@@ -13,12 +13,12 @@ export function isRedundantSwitch(
   fronterIds: readonly string[],
   { memberIds, isCofront }: Pick<SwitchRequest, 'memberIds' | 'isCofront'>,
 ): boolean {
-  const addsNobody = memberIds.every((id) => fronterIds.includes(id));
-  const removesNobody = isCofront || fronterIds.every((id) => memberIds.includes(id));
-  return addsNobody && removesNobody;
+  const addsFronter = memberIds.some((id) => !fronterIds.includes(id));
+  const removesFronter = !isCofront && fronterIds.some((id) => !memberIds.includes(id));
+  return !addsFronter && !removesFronter;
 }
 
-/** Returns, in words for users, why a switch cannot end `openSessions` at its chosen start, or null. */
+/** Returns the user-facing reason why a switch cannot end `openSessions` at `start`, or null. */
 export function findSwitchStartConflict(
   openSessions: readonly FrontSession[],
   { start, isCofront }: SwitchRequest,
@@ -44,13 +44,13 @@ export function planSwitch(
   if (startConflict !== null) throw new ValidationError(startConflict, 'start');
 
   const remainingIds = request.isCofront ? fronterIds : [];
-  const arrivingIds = [...new Set(request.memberIds)].filter((id) => !remainingIds.includes(id));
+  const addedIds = [...new Set(request.memberIds)].filter((id) => !remainingIds.includes(id));
   return {
     endedSessions: sessionsToEnd.map((session) => ({
       id: session.id,
       end: getValidSessionEnd(session, start),
     })),
-    newSessions: arrivingIds.map((memberId, index) => ({
+    newSessions: addedIds.map((memberId, index) => ({
       memberId,
       start,
       end: null,

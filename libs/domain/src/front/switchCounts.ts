@@ -8,20 +8,20 @@ export const HOURS_IN_DAY = 24;
 const MAX_DAILY_RANGE_DAY_COUNT = 62;
 const MAX_MONTHLY_RANGE_DAY_COUNT = 3 * 366;
 
-const PERIOD_LISTERS = {
+const PERIOD_ENUMERATORS = {
   day: eachDayOfInterval,
   month: eachMonthOfInterval,
   year: eachYearOfInterval,
 };
 
-export type CalendarUnit = keyof typeof PERIOD_LISTERS;
+export type CalendarUnit = keyof typeof PERIOD_ENUMERATORS;
 
 export interface PeriodSwitchCount {
   periodStart: number;
   switchCount: number;
 }
 
-/** Returns the distinct start times in `range`, earliest first: members who arrive together are one switch. */
+/** Returns the distinct start times in `range`, earliest first. Each counts as one switch. */
 export function listSwitchTimes(spans: readonly FrontSpan[], range: TimeRange): number[] {
   const starts = spans
     .map(({ start }) => start)
@@ -41,7 +41,7 @@ export function countSwitchesPerPeriod(
   range: TimeRange,
   unit: CalendarUnit,
 ): PeriodSwitchCount[] {
-  const periodStarts = PERIOD_LISTERS[unit]({ start: range.start, end: range.end - 1 }).map(
+  const periodStarts = PERIOD_ENUMERATORS[unit]({ start: range.start, end: range.end - 1 }).map(
     (date) => startOfDay(date).getTime(),
   );
   let switchIndex = 0;

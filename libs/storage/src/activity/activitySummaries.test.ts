@@ -19,7 +19,7 @@ import { switchFront } from '../front';
 import type { RecordStore } from '../records';
 import { setFeatureEnabled } from '../system';
 import { getActivitySummary } from './activitySummaries';
-import { getMissedMessage } from './channelActivity';
+import { findMessageInPeriod } from './channelActivity';
 
 let store: RecordStore;
 
@@ -66,15 +66,15 @@ it('counts hundreds of messages per channel', () => {
   ]);
 });
 
-it('finds the first and the last missed message', () => {
-  const messages = ['07:59', '08:00', '09:00', '10:59', '11:00'].map((time) =>
-    insertMessageAt(time),
-  );
+it.each([
+  ['first', '08:00'],
+  ['last', '10:59'],
+] as const)('finds the %s message of the absence', (position, expectedTime) => {
+  for (const time of ['07:59', '08:00', '09:00', '10:59', '11:00']) insertMessageAt(time);
 
-  const { period } = getSummary();
+  const message = findMessageInPeriod(store, DEFAULT_CHANNEL_ID, getSummary().period, position);
 
-  expect(getMissedMessage(store, DEFAULT_CHANNEL_ID, period, 'first')).toEqual(messages[1]);
-  expect(getMissedMessage(store, DEFAULT_CHANNEL_ID, period, 'last')).toEqual(messages[3]);
+  expect(message!.createdAt).toBe(getTestTimestamp(expectedTime));
 });
 
 it('includes only the channels that the member belongs to', () => {
@@ -105,6 +105,33 @@ it('separates the notes for the member from the other notes', () => {
   expect(getSummary()).toMatchObject({
     notesForMember: { records: [{ title: 'For Atlas' }] },
     otherNotes: { records: [{ title: 'For everyone' }, { title: 'For Bee' }] },
+  });
+});
+
+describe('a note for the member from outside the absence', () => {
+  const insertNoteAt = (time: string, authorMemberId: string | null) =>
+    insertRecordAt(time, 'Note', { memberId: ATLAS_ID, authorMemberId });
+
+  it.each(['06:00', '07:30', '11:30'])('is listed if another member left it at %s', (time) => {
+    insertNoteAt(time, BEE_ID);
+
+    expect(getSummary().notesForMember.totalCount).toBe(1);
+  });
+
+  it('is omitted once a later summary is marked as read', () => {
+    insertNoteAt('06:00', BEE_ID);
+    store.updateRecord('Member', ATLAS_ID, { summaryReadAt: getTestTimestamp('07:10') });
+
+    expect(getSummary().notesForMember.totalCount).toBe(0);
+  });
+
+  it.each([
+    ['the member', ATLAS_ID],
+    ['unknown', null],
+  ])('is omitted if its author is %s', (_description, authorMemberId) => {
+    insertNoteAt('07:30', authorMemberId);
+
+    expect(getSummary().notesForMember.totalCount).toBe(0);
   });
 });
 

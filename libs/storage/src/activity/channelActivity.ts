@@ -59,7 +59,7 @@ export function listChannelActivity(
 }
 
 /** Returns the first or last message of `period` in a channel that `listChannelActivity` lists. */
-export function getMissedMessage(
+export function findMessageInPeriod(
   reader: RecordReader,
   channelId: string,
   period: AwayPeriod,

@@ -20,7 +20,7 @@ export function listHabitActivity(reader: RecordReader, period: AwayPeriod): Hab
     .sort((first, second) => compareNames(first.name, second.name));
 }
 
-export function getLastMissedCompletion(
+export function findLastCompletionInPeriod(
   reader: RecordReader,
   habitId: string,
   period: AwayPeriod,

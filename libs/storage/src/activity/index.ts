@@ -1,3 +1,4 @@
-export * from './activitySummaries';
-export { getMissedMessage } from './channelActivity';
-export { getLastMissedCompletion } from './habitActivity';
+export { getActivitySummary } from './activitySummaries';
+export { findMessageInPeriod } from './channelActivity';
+export { findLastCompletionInPeriod } from './habitActivity';
+export * from './unreadSummaries';

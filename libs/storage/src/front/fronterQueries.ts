@@ -13,7 +13,7 @@ export function getFrontSession(reader: RecordReader, sessionId: string): FrontS
   return reader.getRecord('FrontSession', sessionId);
 }
 
-/** Returns the open sessions: the main fronter's, then the co-fronters' as they arrived. */
+/** Returns the open sessions: the main fronter's, then the co-fronters' by start. */
 export function listOpenSessions(reader: RecordReader): FrontSession[] {
   return sortOpenSessions(reader.findRecords('FrontSession', { where: { isOpen: true } }));
 }

@@ -5,7 +5,6 @@ import { INCLUDE_DELETED, type RecordReader } from '../records';
 import { listOpenSessions } from './fronterQueries';
 
 const MAX_INDEX_LOOKUP_ROW_COUNT = 2000;
-const LATEST_SPAN_COUNT = 50;
 
 function hasManySessions(reader: RecordReader, memberId: string): boolean {
   const sessionCount = reader.countRecords('FrontSession', { memberId, ...INCLUDE_DELETED });
@@ -51,6 +50,10 @@ export function getLastFrontedAt(reader: RecordReader, memberId: string): string
   return openSession?.start ?? listLatestSessions(reader, memberId, 'end', 1)[0]?.end ?? null;
 }
 
-export function listLatestMemberSpans(reader: RecordReader, memberId: string): FrontSpan[] {
-  return listLatestSessions(reader, memberId, 'start', LATEST_SPAN_COUNT).map(getSessionSpan);
+export function listLatestMemberSpans(
+  reader: RecordReader,
+  memberId: string,
+  limit: number,
+): FrontSpan[] {
+  return listLatestSessions(reader, memberId, 'start', limit).map(getSessionSpan);
 }

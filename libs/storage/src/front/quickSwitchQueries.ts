@@ -24,9 +24,9 @@ export function listQuickSwitchIds(reader: RecordReader, limit: number): string[
     (id) => id !== NOT_SURE_MEMBER_ID && !fronterIds.includes(id),
   );
 
-  const offersNotSure =
+  const includesNotSure =
     canMemberFront(reader, NOT_SURE_MEMBER_ID) && !fronterIds.includes(NOT_SURE_MEMBER_ID);
-  return offersNotSure
+  return includesNotSure
     ? [...memberIds.slice(0, limit - 1), NOT_SURE_MEMBER_ID]
     : memberIds.slice(0, limit);
 }

@@ -10,7 +10,7 @@ import { findPage, type Page, type PageRequest } from '../queries';
 import type { RecordReader } from '../records';
 import { buildMemberSessionFilter } from './memberSessionQueries';
 
-export interface TimelineSession extends FrontSpan {
+interface TimelineSession extends FrontSpan {
   id: string;
   note: string | null;
 }

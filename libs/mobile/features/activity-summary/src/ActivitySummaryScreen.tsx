@@ -19,8 +19,8 @@ import { getActivitySummary, markActivitySummaryRead } from '@covey/storage';
 import Check from 'lucide-react-native/icons/check';
 import { ActivityList } from './ActivityList';
 import { describeAwayPeriod } from './describeAwayPeriod';
+import { FrontActivityCard } from './FrontActivityCard';
 import { NotesForMemberSection } from './NotesForMemberSection';
-import { WhoWasOutCard } from './WhoWasOutCard';
 
 export function ActivitySummaryScreen({
   route,
@@ -38,7 +38,7 @@ export function ActivitySummaryScreen({
     return <DeletedRecordScreen title={`This ${memberTerm.singular} was deleted`} />;
   }
 
-  const markRead = (): void => {
+  const markSummaryRead = (): void => {
     if (runCommand((store) => markActivitySummaryRead(store, memberId))) goBack();
   };
   // Someone else is reading while the member is still away.
@@ -46,7 +46,9 @@ export function ActivitySummaryScreen({
 
   return (
     <Screen
-      footer={summary.isUnread && <Button icon={Check} label="I’m caught up" onPress={markRead} />}
+      footer={
+        summary.isUnread && <Button icon={Check} label="I’m caught up" onPress={markSummaryRead} />
+      }
     >
       <ScrollContent>
         <MemberHeading
@@ -54,7 +56,7 @@ export function ActivitySummaryScreen({
           title={isMemberReading ? 'While you were away' : `While ${member.name} was away`}
           subtitle={describeAwayPeriod(summary.period, now, dateFormatter)}
         />
-        <WhoWasOutCard summary={summary} />
+        <FrontActivityCard summary={summary} />
         <NotesForMemberSection
           title={isMemberReading ? 'For you' : `For ${member.name}`}
           notes={summary.notesForMember}

@@ -1,5 +1,6 @@
 import type { AwayPeriod } from '@covey/domain';
 import { formatCount, formatDuration, type DateFormatter } from '@covey/mobile/core';
+import { appendDuration } from '@covey/mobile/member-ui';
 import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
@@ -19,6 +20,9 @@ export function describeAwayPeriod(
   const formatBound = (time: number): string =>
     isLong ? formatDate(time, 'medium') : formatDayAndTime(time, now);
   const returnText = dayCount === 0 ? formatTime(endTime) : formatBound(endTime);
-  const lengthText = isLong ? formatCount(dayCount, 'day') : formatDuration(endTime - start);
-  return `${formatBound(start)} to ${end === null ? 'now' : returnText} · ${lengthText}`;
+  const durationText = isLong ? formatCount(dayCount, 'day') : formatDuration(endTime - start);
+  return appendDuration(
+    `${formatBound(start)} to ${end === null ? 'now' : returnText}`,
+    durationText,
+  );
 }

@@ -1,2 +1,2 @@
 export { activitySummaryScreens } from './screens';
-export { WelcomeBackCard } from './WelcomeBackCard';
+export { UnreadSummariesCard } from './UnreadSummariesCard';

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 const LABEL_WIDTH = 56;
 
 function AxisLabel(textProps: TextProps): React.JSX.Element {
-  return <Text variant="label" tone="textSecondary" maxFontSizeMultiplier={1.2} {...textProps} />;
+  return <Text variant="label" tone="textSecondary" maxFontSizeMultiplier={1.1} {...textProps} />;
 }
 
 /** Labels the hours under a `FrontBar` whose range starts at a full hour. */

@@ -2,25 +2,25 @@ import {
   assignFrontLanes,
   getRangeFraction,
   listFrontDurations,
+  listLaneSegments,
   type FrontSpan,
   type TimeRange,
 } from '@covey/domain';
 import { formatDuration, formatList, useNow } from '@covey/mobile/core';
-import { createStyles, getColorTones, radius, useTheme } from '@covey/mobile/ui';
+import { createStyles, getColorTones, Gradient, radius, useTheme } from '@covey/mobile/ui';
 import { View, type ViewStyle } from 'react-native';
 import { useMembers } from '../useMember';
 
 const MAX_DESCRIBED_MEMBER_COUNT = 8;
-const MAX_REGULAR_LANE_COUNT = 4;
-const COMPACT_LANE_HEIGHT = 3;
+const MAX_GRADIENT_COLOR_COUNT = 4;
 const MIN_SEGMENT_WIDTH = 5;
 const SEGMENT_INSET = 1;
 const SEGMENT_RADIUS = 5;
 
-export interface FrontBarProps {
+interface FrontBarProps {
   spans: readonly FrontSpan[];
   range: TimeRange;
-  /** The height of the main lane. Co-front lanes are at most half as high. */
+  /** The height of the main lane. Co-front lanes are half as high. */
   height: number;
 }
 
@@ -40,7 +40,6 @@ export function FrontBar({ spans, range, height }: FrontBarProps): React.JSX.Ele
   const theme = useTheme();
   const now = useNow();
   const lanes = assignFrontLanes(spans, range, now);
-  const cofrontHeight = lanes.length > MAX_REGULAR_LANE_COUNT ? COMPACT_LANE_HEIGHT : height / 2;
   const durations = listFrontDurations(spans, range, now);
   const members = useMembers(durations.map(({ memberId }) => memberId));
   const membersById = new Map(members.map((member) => [member.id, member]));
@@ -48,6 +47,8 @@ export function FrontBar({ spans, range, height }: FrontBarProps): React.JSX.Ele
     ({ memberId, durationMs }) =>
       `${membersById.get(memberId)?.name ?? ''} for ${formatDuration(durationMs)}`,
   );
+  const getMemberColor = (memberId: string): string =>
+    getColorTones(membersById.get(memberId)?.color, theme).solid;
 
   return (
     <View
@@ -56,16 +57,18 @@ export function FrontBar({ spans, range, height }: FrontBarProps): React.JSX.Ele
       aria-label={`Who was out: ${formatList(descriptions, MAX_DESCRIBED_MEMBER_COUNT) || 'nobody'}`}
       style={styles.bar}
     >
-      {lanes.map((segments, laneIndex) => (
+      {lanes.map((lane, laneIndex) => (
         <View
           key={laneIndex}
-          style={laneIndex === 0 ? [styles.track, { height }] : { height: cofrontHeight }}
+          style={laneIndex === 0 ? [styles.track, { height }] : { height: height / 2 }}
         >
-          {segments.map((segment, index) => {
-            const { solid } = getColorTones(membersById.get(segment.memberId)?.color, theme);
+          {listLaneSegments(lane).map((segment, index) => {
+            const colors = segment.memberIds.slice(-MAX_GRADIENT_COLOR_COUNT).map(getMemberColor);
             return (
               <View key={index} style={[styles.segment, getSegmentPosition(segment, range)]}>
-                <View style={[styles.fill, { backgroundColor: solid }]} />
+                <View style={[styles.fill, { backgroundColor: colors[0] }]}>
+                  {colors.length > 1 && <Gradient direction="horizontal" colors={colors} />}
+                </View>
               </View>
             );
           })}
@@ -85,5 +88,5 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: MIN_SEGMENT_WIDTH,
     paddingHorizontal: SEGMENT_INSET,
   },
-  fill: { flex: 1, borderRadius: SEGMENT_RADIUS },
+  fill: { flex: 1, borderRadius: SEGMENT_RADIUS, overflow: 'hidden' },
 }));

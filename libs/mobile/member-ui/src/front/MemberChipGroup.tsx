@@ -5,7 +5,7 @@ import { MemberChip } from '../MemberChip';
 
 const MAX_CHIP_COUNT = 8;
 
-export interface MemberChipGroupProps {
+interface MemberChipGroupProps {
   memberIds: readonly string[];
   /** Makes each chip a button. */
   onPressMember?: (memberId: string) => void;

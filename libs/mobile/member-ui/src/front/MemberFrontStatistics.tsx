@@ -22,6 +22,7 @@ import { daysInYear, millisecondsInDay, millisecondsInHour } from 'date-fns/cons
 import { formatHours } from './formatHours';
 
 const RECENT_DAY_COUNT = 30;
+const MEDIAN_SAMPLE_SIZE = 50;
 const MISSING_VALUE = 'Not yet';
 
 /** The text has to fit a third of the card on one line. */
@@ -45,21 +46,26 @@ export function MemberFrontStatistics({ memberId }: { memberId: string }): React
   const today = useToday();
   const lastFrontedText = useLastFrontedText(memberId);
   const range = getLocalDatesRange(addLocalDays(today, 1 - RECENT_DAY_COUNT), today);
-  const [recent] = listFrontDurations(
+  const [recentDuration] = listFrontDurations(
     useLiveQuery(listFrontSpans, range, { memberId }),
     range,
     now,
   );
-  const usualDurationMs = getMedianSpanDuration(useLiveQuery(listLatestMemberSpans, memberId));
+  const medianDurationMs = getMedianSpanDuration(
+    useLiveQuery(listLatestMemberSpans, memberId, MEDIAN_SAMPLE_SIZE),
+  );
 
   return (
     <StatCard
       statistics={[
         { label: 'Last fronted', value: lastFrontedText },
-        { label: `Last ${RECENT_DAY_COUNT} days`, value: formatHours(recent?.durationMs ?? 0) },
+        {
+          label: `Last ${RECENT_DAY_COUNT} days`,
+          value: formatHours(recentDuration?.durationMs ?? 0),
+        },
         {
           label: 'Usual length',
-          value: usualDurationMs === null ? MISSING_VALUE : formatHours(usualDurationMs),
+          value: medianDurationMs === null ? MISSING_VALUE : formatHours(medianDurationMs),
         },
       ]}
     />

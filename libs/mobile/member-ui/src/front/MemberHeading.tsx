@@ -3,7 +3,7 @@ import { Row, spacing, Stack, Text } from '@covey/mobile/ui';
 import { StyleSheet } from 'react-native';
 import { MemberAvatar } from '../MemberAvatar';
 
-export interface MemberHeadingProps {
+interface MemberHeadingProps {
   member: MemberSummary;
   title: string;
   subtitle: string;

@@ -1,3 +1,4 @@
+export * from './appendDuration';
 export * from './formatHours';
 export * from './FrontBar';
 export * from './MemberChipGroup';

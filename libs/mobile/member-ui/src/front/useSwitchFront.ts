@@ -4,7 +4,7 @@ import { useCommand, useShowSnackbar } from '@covey/mobile/ui';
 import { getMemberSummary, listFronterIds, switchFront } from '@covey/storage';
 
 /** Returns whether the members are fronting afterwards. A failure shows in a snackbar. */
-export type FrontSwitcher = (
+type FrontSwitcher = (
   memberIds: readonly string[],
   options?: Omit<SwitchInput, 'memberIds'>,
 ) => boolean;

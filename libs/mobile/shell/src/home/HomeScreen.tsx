@@ -1,5 +1,5 @@
 import { useAppNavigation, useIsFeatureEnabled, useLiveQuery } from '@covey/mobile/core';
-import { WelcomeBackCard } from '@covey/mobile/features/activity-summary';
+import { UnreadSummariesCard } from '@covey/mobile/features/activity-summary';
 import { BackupReminderCard } from '@covey/mobile/features/backup';
 import { FrontCard, QuickSwitch } from '@covey/mobile/features/front';
 import { TodayHabitsSection } from '@covey/mobile/features/habits';
@@ -26,7 +26,7 @@ export function HomeScreen(): React.JSX.Element {
       <ScrollContent>
         <FrontCard />
         <QuickSwitch />
-        <WelcomeBackCard />
+        <UnreadSummariesCard />
         <SyncErrorNotice />
         <BackupReminderCard />
         {areHabitsEnabled && <TodayHabitsSection />}

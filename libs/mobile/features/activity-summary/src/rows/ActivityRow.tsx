@@ -13,7 +13,7 @@ const APPEARANCES = {
   sleep: { icon: Moon, iconColor: accentColors.indigo },
 };
 
-export interface ActivityRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'onPress'> {
+interface ActivityRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'onPress'> {
   kind: keyof typeof APPEARANCES;
 }
 

@@ -1,7 +1,7 @@
 import { getMessagePreview, type AwayPeriod, type ChannelActivity } from '@covey/domain';
 import { formatCount, useAppNavigation, useLiveQuery, useRecordStore } from '@covey/mobile/core';
 import { useOptionalMember } from '@covey/mobile/member-ui';
-import { getMissedMessage } from '@covey/storage';
+import { findMessageInPeriod } from '@covey/storage';
 import { ActivityRow } from './ActivityRow';
 
 interface ChannelRowProps {
@@ -12,11 +12,11 @@ interface ChannelRowProps {
 export function ChannelRow({ channel, period }: ChannelRowProps): React.JSX.Element {
   const navigation = useAppNavigation();
   const store = useRecordStore();
-  const lastMessage = useLiveQuery(getMissedMessage, channel.id, period, 'last');
+  const lastMessage = useLiveQuery(findMessageInPeriod, channel.id, period, 'last');
   const author = useOptionalMember(lastMessage?.authorMemberId ?? null);
 
-  const openFirstMissedMessage = (): void => {
-    const messageId = getMissedMessage(store, channel.id, period, 'first')?.id;
+  const openFirstMessage = (): void => {
+    const messageId = findMessageInPeriod(store, channel.id, period, 'first')?.id;
     navigation.navigate('ChatThread', { channelId: channel.id, messageId });
   };
 
@@ -25,7 +25,7 @@ export function ChannelRow({ channel, period }: ChannelRowProps): React.JSX.Elem
       kind="channel"
       title={`${formatCount(channel.messageCount, 'message')} in ${channel.name}`}
       subtitle={lastMessage && author && `${author.name}: ${getMessagePreview(lastMessage)}`}
-      onPress={openFirstMissedMessage}
+      onPress={openFirstMessage}
     />
   );
 }

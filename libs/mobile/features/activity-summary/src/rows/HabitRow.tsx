@@ -7,7 +7,7 @@ import {
   useNow,
 } from '@covey/mobile/core';
 import { useOptionalMember } from '@covey/mobile/member-ui';
-import { getLastMissedCompletion } from '@covey/storage';
+import { findLastCompletionInPeriod } from '@covey/storage';
 import { ActivityRow } from './ActivityRow';
 
 interface HabitRowProps {
@@ -19,7 +19,7 @@ export function HabitRow({ habit, period }: HabitRowProps): React.JSX.Element {
   const navigation = useAppNavigation();
   const now = useNow();
   const { formatDay, formatDayAndTime } = useDateFormatter();
-  const completion = useLiveQuery(getLastMissedCompletion, habit.id, period);
+  const completion = useLiveQuery(findLastCompletionInPeriod, habit.id, period);
   const member = useOptionalMember(completion?.memberId ?? null);
   const timeText =
     completion &&

@@ -2,16 +2,28 @@ import type { MemberSummary } from '@covey/domain';
 import { formatDuration, useLiveQuery, useNow } from '@covey/mobile/core';
 import { Row, Text } from '@covey/mobile/ui';
 import { getLastSwitchAt } from '@covey/storage';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { FronterChip } from './FronterChip';
 
 const MAX_FULL_CHIP_COUNT = 4;
 const MAX_CHIP_COUNT = 12;
 
-export function CurrentFronters({ fronters }: { fronters: MemberSummary[] }): React.JSX.Element {
+function TimeSinceSwitch(): React.JSX.Element {
   const now = useNow();
   const lastSwitchAt = useLiveQuery(getLastSwitchAt);
   const elapsedMs = lastSwitchAt === null ? 0 : now.getTime() - Date.parse(lastSwitchAt);
 
+  return (
+    <Text variant="bodySmall" tone="textSecondary">
+      <Text variant="bodySmall" weight="semibold">
+        {elapsedMs < millisecondsInMinute ? 'Moments' : formatDuration(elapsedMs)}
+      </Text>{' '}
+      since the last switch
+    </Text>
+  );
+}
+
+export function CurrentFronters({ fronters }: { fronters: MemberSummary[] }): React.JSX.Element {
   return (
     <>
       <Row isWrapping gap="sm">
@@ -28,12 +40,7 @@ export function CurrentFronters({ fronters }: { fronters: MemberSummary[] }): Re
           </Text>
         )}
       </Row>
-      <Text variant="bodySmall" tone="textSecondary">
-        <Text variant="bodySmall" weight="semibold">
-          {formatDuration(elapsedMs)}
-        </Text>{' '}
-        since the last switch
-      </Text>
+      <TimeSinceSwitch />
     </>
   );
 }

@@ -5,7 +5,13 @@ import { accentColors, IconTile, Row, Stack, Text } from '@covey/mobile/ui';
 import { getLastEndedSession } from '@covey/storage';
 import UsersRound from 'lucide-react-native/icons/users-round';
 
-function Message({ title, detail }: { title: string; detail: string }): React.JSX.Element {
+function EmptyFrontMessage({
+  title,
+  detail,
+}: {
+  title: string;
+  detail: string;
+}): React.JSX.Element {
   return (
     <Row gap="md">
       <IconTile icon={UsersRound} color={accentColors.violet} size={48} />
@@ -23,14 +29,14 @@ function LastFronterMessage({ session }: { session: FrontSession }): React.JSX.E
   const now = useNow();
   const { name } = useMember(session.memberId);
   return (
-    <Message
+    <EmptyFrontMessage
       title="Nobody is fronting"
       detail={`${name} left ${formatTimeAgo(session.end ?? session.start, now)}.`}
     />
   );
 }
 
-/** What the front card says while no session is open. */
+/** The content of the front card while no session is open. */
 export function EmptyFront({ hasMembers }: { hasMembers: boolean }): React.JSX.Element {
   const lastSession = useLiveQuery(getLastEndedSession);
   if (lastSession !== null) return <LastFronterMessage session={lastSession} />;
@@ -38,5 +44,5 @@ export function EmptyFront({ hasMembers }: { hasMembers: boolean }): React.JSX.E
   const detail = hasMembers
     ? 'Choose who’s fronting to start your timeline.'
     : 'Add someone, and this card shows who’s out.';
-  return <Message title="Who’s here?" detail={detail} />;
+  return <EmptyFrontMessage title="Who’s here?" detail={detail} />;
 }

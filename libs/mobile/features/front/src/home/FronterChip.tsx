@@ -3,7 +3,6 @@ import { MemberAvatar } from '@covey/mobile/member-ui';
 import {
   createStyles,
   font,
-  radius,
   Row,
   size,
   spacing,
@@ -11,6 +10,9 @@ import {
   Text,
   useColorTones,
 } from '@covey/mobile/ui';
+
+/** A pill at the default text size. A larger radius would cut into large text. */
+const CHIP_RADIUS = 28;
 
 interface FronterChipProps {
   member: MemberSummary;
@@ -44,7 +46,7 @@ const useStyles = createStyles(({ colors }) => ({
     maxWidth: '100%',
     padding: 5,
     paddingRight: spacing.lg,
-    borderRadius: radius.full,
+    borderRadius: CHIP_RADIUS,
     borderWidth: size.hairline,
     backgroundColor: colors.surface,
   },

@@ -28,6 +28,7 @@ export function QuickSwitch(): React.JSX.Element | null {
             key={member.id}
             role="button"
             aria-label={`Switch to ${member.name}`}
+            accessibilityHint="Press and hold to co-front instead"
             onPress={() => switchFront([member.id])}
             onLongPress={() => switchFront([member.id], { isCofront: true })}
             style={styles.slot}
@@ -36,6 +37,8 @@ export function QuickSwitch(): React.JSX.Element | null {
             <Text
               variant="caption"
               numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.8}
               maxFontSizeMultiplier={1.3}
               style={styles.name}
             >

@@ -3,6 +3,7 @@ import { useDateFormatter } from '@covey/mobile/core';
 import { formatHours, useMembers } from '@covey/mobile/member-ui';
 import {
   accentColors,
+  ColorDot,
   getColorTones,
   IconTile,
   radius,
@@ -27,32 +28,48 @@ const APPEARANCES = {
   evening: { title: 'Evening', icon: Sunset, color: accentColors.rose },
 };
 
-interface Share {
+interface BarSegment {
   name: string;
-  color?: string;
+  color: string;
   durationMs: number;
 }
 
-/** Returns the members with the most time, then one share for everyone else. */
-function useShares({ durations }: DayPartDurations): Share[] {
+/** Returns one segment for each of the members with the most time, then one for the remainder. */
+function useBarSegments({ durations }: DayPartDurations): BarSegment[] {
+  const theme = useTheme();
   const members = useMembers(
     durations.slice(0, NAMED_MEMBER_COUNT).map(({ memberId }) => memberId),
   );
-  const shares = members.map(({ name, color }, index) => ({
+  const segments = members.map(({ name, color }, index) => ({
     name,
-    color,
+    color: getColorTones(color, theme).solid,
     durationMs: durations[index]?.durationMs ?? 0,
   }));
   const remainderMs = durations
     .slice(NAMED_MEMBER_COUNT)
     .reduce((totalMs, { durationMs }) => totalMs + durationMs, 0);
-  return remainderMs === 0 ? shares : [...shares, { name: 'others', durationMs: remainderMs }];
+  if (remainderMs === 0) return segments;
+  const remainderColor = getColorTones(theme.colors.border, theme).solid;
+  return [...segments, { name: 'Others', color: remainderColor, durationMs: remainderMs }];
+}
+
+function LegendItem({ name, color, durationMs }: BarSegment): React.JSX.Element {
+  return (
+    <Row gap="xs" style={styles.legendItem}>
+      <ColorDot color={color} />
+      <Text variant="caption" numberOfLines={1}>
+        {name}
+      </Text>
+      <Text variant="caption" tone="textSecondary" style={styles.duration}>
+        {formatHours(durationMs)}
+      </Text>
+    </Row>
+  );
 }
 
 export function DayPartRow({ part }: { part: DayPartDurations }): React.JSX.Element {
-  const theme = useTheme();
   const { formatHour } = useDateFormatter();
-  const shares = useShares(part);
+  const segments = useBarSegments(part);
   const { title, icon, color } = APPEARANCES[part.dayPart];
 
   return (
@@ -68,26 +85,26 @@ export function DayPartRow({ part }: { part: DayPartDurations }): React.JSX.Elem
           </Text>
         </Row>
         <Row style={styles.bar}>
-          {shares.map((share, index) => (
+          {segments.map((segment, index) => (
             <View
               key={index}
               style={[
                 styles.segment,
-                {
-                  flexGrow: share.durationMs,
-                  backgroundColor:
-                    share.color === undefined
-                      ? theme.colors.border
-                      : getColorTones(share.color, theme).solid,
-                },
+                { flexGrow: segment.durationMs, backgroundColor: segment.color },
               ]}
             />
           ))}
         </Row>
-        <Text variant="caption" tone="textSecondary">
-          {shares.map(({ name, durationMs }) => `${name} ${formatHours(durationMs)}`).join(', ') ||
-            'Nothing recorded'}
-        </Text>
+        <Row isWrapping style={styles.legend}>
+          {segments.map((segment, index) => (
+            <LegendItem key={index} {...segment} />
+          ))}
+          {segments.length === 0 && (
+            <Text variant="caption" tone="textSecondary">
+              Nothing recorded
+            </Text>
+          )}
+        </Row>
       </Stack>
     </Row>
   );
@@ -97,4 +114,7 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   bar: { gap: 2 },
   segment: { height: 8, minWidth: 3, borderRadius: radius.full },
+  legend: { columnGap: spacing.md },
+  legendItem: { maxWidth: '100%' },
+  duration: { flexShrink: 0 },
 });

@@ -27,11 +27,11 @@ export function MemberHoursRow({
     >
       <MemberAvatar member={member} size={34} />
       <Stack isFlexible gap="xs">
-        <Row gap="sm">
-          <Text variant="bodySmall" weight="semibold" numberOfLines={1} style={styles.name}>
+        <Row gap="sm" justify="space-between">
+          <Text variant="bodySmall" weight="semibold" numberOfLines={1}>
             {member.name}
           </Text>
-          <Text variant="bodySmall" tone="textSecondary">
+          <Text variant="bodySmall" tone="textSecondary" style={styles.duration}>
             {formatHours(durationMs)}
           </Text>
         </Row>
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  name: { flex: 1 },
+  duration: { flexShrink: 0 },
 });

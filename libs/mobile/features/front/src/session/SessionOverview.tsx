@@ -6,16 +6,45 @@ import {
   useNow,
   useRecordStore,
 } from '@covey/mobile/core';
-import { MemberChipGroup, MemberHeading, useMember } from '@covey/mobile/member-ui';
-import { Card, ListCard, ListRow, Section, Text, useOpenSheet } from '@covey/mobile/ui';
+import { appendDuration, MemberChipGroup, MemberHeading, useMember } from '@covey/mobile/member-ui';
+import {
+  Card,
+  ListCard,
+  ListRow,
+  Row,
+  Section,
+  spacing,
+  Text,
+  useOpenSheet,
+} from '@covey/mobile/ui';
 import { setFrontSessionNote } from '@covey/storage';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { StyleSheet } from 'react-native';
 import { FrontNoteSheet } from './FrontNoteSheet';
 import { useOverlappingMemberIds } from './useOverlappingMemberIds';
 
 function getSessionStatus({ end, isCofront }: FrontSession): string {
   if (end === null) return 'Fronting now';
   return isCofront ? 'Co-fronted' : 'Fronted';
+}
+
+/** Unlike the value of a `ListRow`, `timeText` wraps under the label and is never truncated. */
+function TimeRow({ label, timeText }: { label: string; timeText: string }): React.JSX.Element {
+  return (
+    <Row
+      accessible
+      testID="session-time"
+      isWrapping
+      justify="space-between"
+      gap="xs"
+      style={styles.timeRow}
+    >
+      <Text>{label}</Text>
+      <Text variant="bodySmall" tone="textSecondary">
+        {timeText}
+      </Text>
+    </Row>
+  );
 }
 
 function SessionNote({ session: { id, note } }: { session: FrontSession }): React.JSX.Element {
@@ -61,14 +90,13 @@ export function SessionOverview({ session }: { session: FrontSession }): React.J
       <MemberHeading
         member={member}
         title={member.name}
-        subtitle={`${getSessionStatus(session)} · ${formatDuration(durationMs)}`}
+        subtitle={appendDuration(getSessionStatus(session), formatDuration(durationMs))}
       />
       <ListCard dividerInset="text">
-        <ListRow testID="session-start" title="Start" value={formatDayAndTime(start, now)} />
-        <ListRow
-          testID="session-end"
-          title="End"
-          value={end === null ? 'Still fronting' : formatDayAndTime(end, now)}
+        <TimeRow label="Start" timeText={formatDayAndTime(start, now)} />
+        <TimeRow
+          label="End"
+          timeText={end === null ? 'Still fronting' : formatDayAndTime(end, now)}
         />
         {!member.deleted && (
           <ListRow
@@ -87,3 +115,5 @@ export function SessionOverview({ session }: { session: FrontSession }): React.J
     </>
   );
 }
+
+const styles = StyleSheet.create({ timeRow: { padding: spacing.lg } });

@@ -2,6 +2,7 @@ import {
   findSwitchStartConflict,
   isRedundantSwitch,
   listDistinctMemberIds,
+  type FrontSession,
   type SwitchRequest,
 } from '@covey/domain';
 import { formatList, useLiveQuery } from '@covey/mobile/core';
@@ -22,22 +23,33 @@ export function SwitchSheet({ isCofront = false }: { isCofront?: boolean }): Rea
   const closeSheet = useCloseSheet();
   const switchFront = useSwitchFront();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const openSessions = useLiveQuery(listOpenSessions);
+  const liveSessions = useLiveQuery(listOpenSessions);
+  // While the sheet closes, it would otherwise validate the request against its own result.
+  const [sessionsAtSubmit, setSessionsAtSubmit] = useState<FrontSession[] | null>(null);
+  const openSessions = sessionsAtSubmit ?? liveSessions;
   const fronterIds = listDistinctMemberIds(openSessions);
-  const [request, setRequest] = useState<SwitchRequest>({
+  const [draft, setDraft] = useState<SwitchRequest>({
     memberIds: [],
     isCofront,
     start: null,
     note: null,
   });
-  const names = useMembers(request.memberIds).map(({ name }) => name);
+  const excludedIds = draft.isCofront ? fronterIds : [];
+  // The list has no row with which to deselect these members.
+  const members = useMembers(draft.memberIds).filter(
+    ({ id, archived, deleted }) => !archived && !deleted && !excludedIds.includes(id),
+  );
+  const request = { ...draft, memberIds: members.map(({ id }) => id) };
+  const names = members.map(({ name }) => name);
   const isRedundant = isRedundantSwitch(fronterIds, request);
   const startError = findSwitchStartConflict(openSessions, request);
 
   const changeRequest = (changes: Partial<SwitchRequest>): void =>
-    setRequest((current) => ({ ...current, ...changes }));
+    setDraft((current) => ({ ...current, ...changes }));
   const submitRequest = (): void => {
-    if (switchFront(request.memberIds, request)) closeSheet();
+    if (sessionsAtSubmit !== null || !switchFront(request.memberIds, request)) return;
+    setSessionsAtSubmit(openSessions);
+    closeSheet();
   };
 
   return (
@@ -47,7 +59,7 @@ export function SwitchSheet({ isCofront = false }: { isCofront?: boolean }): Rea
       hasUnsavedInput={request.note !== null}
       footer={
         <>
-          {/* The search results need the room that the keyboard leaves. */}
+          {/* With the keyboard open, the options would leave no height for the search results. */}
           {!isKeyboardVisible && (
             <SwitchOptions
               fronterIds={fronterIds}
@@ -66,6 +78,7 @@ export function SwitchSheet({ isCofront = false }: { isCofront?: boolean }): Rea
     >
       <MemberPickerList
         includesCustomFronts
+        excludedMemberIds={excludedIds}
         selectionMode="multiple"
         selectedIds={request.memberIds}
         onChange={(memberIds) => changeRequest({ memberIds })}

@@ -33,7 +33,7 @@ export function MemberFrontHistoryScreen({
     );
   }
   return (
-    <Screen navigationActions={<IconButton {...addAction} />}>
+    <Screen navigationActions={!member.deleted && <IconButton {...addAction} />}>
       <Timeline
         memberId={memberId}
         header={

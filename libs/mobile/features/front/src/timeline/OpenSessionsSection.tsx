@@ -7,8 +7,8 @@ import {
   useNow,
   useToday,
 } from '@covey/mobile/core';
-import { MemberAvatar, useMember } from '@covey/mobile/member-ui';
-import { Chip, ListCard, ListRow, Section, useCommand } from '@covey/mobile/ui';
+import { appendDuration, MemberAvatar, useMember } from '@covey/mobile/member-ui';
+import { Chip, ListCard, ListRow, Section, Text, useCommand } from '@covey/mobile/ui';
 import { clearFront, countFrontComments, listOpenSessions } from '@covey/storage';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useWindowDimensions } from 'react-native';
@@ -40,7 +40,6 @@ function OpenSessionRow({ session, isCofronting, onEnd }: OpenSessionRowProps): 
       testID="open-session"
       variant="strong"
       title={member.name}
-      subtitle={`${status} · ${formatDuration(now.getTime() - Date.parse(start))}`}
       numberOfLines={2}
       leading={<MemberAvatar member={member} hasRing />}
       trailingControl={
@@ -52,6 +51,9 @@ function OpenSessionRow({ session, isCofronting, onEnd }: OpenSessionRowProps): 
       }
       onPress={() => navigation.navigate('FrontSessionDetail', { sessionId: session.id })}
     >
+      <Text variant="caption" tone="textSecondary">
+        {appendDuration(status, formatDuration(now.getTime() - Date.parse(start)))}
+      </Text>
       <SessionAnnotations note={session.note} commentCount={commentCount} />
     </ListRow>
   );

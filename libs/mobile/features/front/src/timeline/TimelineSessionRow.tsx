@@ -31,12 +31,17 @@ export function TimelineSessionRow({ item }: { item: TimelineSessionItem }): Rea
       >
         <MemberAvatar member={member} />
         <Stack isFlexible>
-          <Row gap="sm">
-            <Text weight="semibold" numberOfLines={1} style={styles.name}>
+          <Row gap="sm" justify="space-between">
+            <Text weight="semibold" numberOfLines={1}>
               {member.name}
             </Text>
             {isFirstDay && (
-              <Text variant="bodySmall" tone="textSecondary" maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="bodySmall"
+                tone="textSecondary"
+                maxFontSizeMultiplier={1.3}
+                style={styles.duration}
+              >
                 {formatDuration((session.end ?? now.getTime()) - session.start)}
               </Text>
             )}
@@ -61,5 +66,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  name: { flex: 1 },
+  duration: { flexShrink: 0 },
 });

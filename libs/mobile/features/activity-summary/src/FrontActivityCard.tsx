@@ -4,17 +4,21 @@ import { FrontBar, MemberChipGroup } from '@covey/mobile/member-ui';
 import { Card, SectionHeading, spacing, Stack, Text } from '@covey/mobile/ui';
 import { StyleSheet } from 'react-native';
 
-export function WhoWasOutCard({ summary }: { summary: ActivitySummary }): React.JSX.Element {
+export function FrontActivityCard({ summary }: { summary: ActivitySummary }): React.JSX.Element {
   const navigation = useAppNavigation();
   const now = useNow();
   const { formatDate, formatTime } = useDateFormatter();
   const { period, frontSpans, frontSpansStart } = summary;
   const end = period.end ?? now.getTime();
+  // Before a first front, the period starts at the member's creation, often long before any session.
+  const barStart = period.hasFrontedBefore
+    ? frontSpansStart
+    : Math.max(frontSpansStart, frontSpans[0]?.start ?? 0);
   const openHours = (): void =>
     navigation.navigate('FrontHours', { range: { start: period.start, end } });
 
   return (
-    <Card testID="who-was-out" style={styles.card}>
+    <Card style={styles.card}>
       <SectionHeading
         title="Who was out"
         action={frontSpans.length > 0 ? { label: 'See hours', onPress: openHours } : undefined}
@@ -25,7 +29,7 @@ export function WhoWasOutCard({ summary }: { summary: ActivitySummary }): React.
         </Text>
       ) : (
         <Stack gap="md">
-          <FrontBar spans={frontSpans} range={{ start: frontSpansStart, end }} height={14} />
+          <FrontBar spans={frontSpans} range={{ start: barStart, end }} height={14} />
           <MemberChipGroup
             memberIds={listDistinctMemberIds(frontSpans)}
             onPressMember={(memberId) => navigation.navigate('MemberFrontHistory', { memberId })}

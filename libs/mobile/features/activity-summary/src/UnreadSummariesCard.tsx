@@ -8,7 +8,7 @@ import { describeActivity } from './describeActivity';
 
 const MAX_ROW_COUNT = 3;
 
-function WelcomeBackRow({ summary }: { summary: ActivitySummary }): React.JSX.Element {
+function UnreadSummaryRow({ summary }: { summary: ActivitySummary }): React.JSX.Element {
   const navigation = useAppNavigation();
   const { memberId, period, frontSpans } = summary;
   const member = useMember(memberId);
@@ -28,15 +28,15 @@ function WelcomeBackRow({ summary }: { summary: ActivitySummary }): React.JSX.El
   );
 }
 
-/** Offers "While you were away" to each fronter who has missed something and not yet caught up. */
-export function WelcomeBackCard(): React.JSX.Element | null {
+/** Links to the activity summary of each fronter who has not marked theirs as read. */
+export function UnreadSummariesCard(): React.JSX.Element | null {
   const summaries = useLiveQuery(listUnreadActivitySummaries, MAX_ROW_COUNT, useNow());
   if (summaries.length === 0) return null;
 
   return (
     <ListCard>
       {summaries.map((summary) => (
-        <WelcomeBackRow key={summary.memberId} summary={summary} />
+        <UnreadSummaryRow key={summary.memberId} summary={summary} />
       ))}
     </ListCard>
   );

@@ -78,7 +78,7 @@ export function ChannelRow({ channel }: { channel: ChannelSummary }): React.JSX.
             {channel.name}
           </Text>
           {sentAt && (
-            <Text variant="caption" tone="textSecondary">
+            <Text variant="caption" tone="textSecondary" maxFontSizeMultiplier={1.3}>
               {getLocalDate(sentAt) === today ? formatTime(sentAt) : formatDay(sentAt, today)}
             </Text>
           )}

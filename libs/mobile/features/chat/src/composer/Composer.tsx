@@ -14,7 +14,7 @@ import {
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Mic from 'lucide-react-native/icons/mic';
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getSpeakerScope } from '../channels/getSpeakerScope';
 import { useThread } from '../thread/ThreadContext';
@@ -77,27 +77,35 @@ export function Composer({
       gap="xs"
       style={[styles.composer, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
-      {replyToId !== null && (
-        <DraftReplyPreview
-          messageId={replyToId}
-          onRemove={() => updateDraft({ replyToId: null })}
-        />
-      )}
-      {attachment && (
-        <DraftAttachmentPreview
-          attachment={attachment}
-          onRemove={() => discardAttachment(attachment)}
-        />
-      )}
-      <View style={styles.speakers}>
-        <MemberStrip
-          {...getSpeakerScope(channel)}
-          isLabelVisible
-          label="Speaking as"
-          selectedId={speakerId}
-          onChange={selectSpeaker}
-        />
-      </View>
+      {/* Shrinks when the keyboard leaves little height, so that the input and Send stay visible. */}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="always"
+        style={styles.options}
+        contentContainerStyle={styles.optionsContent}
+      >
+        {replyToId !== null && (
+          <DraftReplyPreview
+            messageId={replyToId}
+            onRemove={() => updateDraft({ replyToId: null })}
+          />
+        )}
+        {attachment && (
+          <DraftAttachmentPreview
+            attachment={attachment}
+            onRemove={() => discardAttachment(attachment)}
+          />
+        )}
+        <View style={styles.speakers}>
+          <MemberStrip
+            {...getSpeakerScope(channel)}
+            isLabelVisible
+            label="Speaking as"
+            selectedId={speakerId}
+            onChange={selectSpeaker}
+          />
+        </View>
+      </ScrollView>
       <CharacterCounter text={text} />
       {activeRecording === null ? (
         <Row gap="sm" align="flex-end">
@@ -131,12 +139,15 @@ export function Composer({
 
 const useStyles = createStyles(({ colors }) => ({
   composer: {
+    flexShrink: 1,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.xs,
     borderTopWidth: size.hairline,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  options: { flexGrow: 0 },
+  optionsContent: { gap: spacing.xs },
   speakers: { paddingLeft: spacing.xs },
   button: { paddingBottom: 2 },
 }));

@@ -2,6 +2,8 @@ import { createStyles, spacing, Text, TextInput, type TextInputProps } from '@co
 import { View } from 'react-native';
 
 const MAX_LINE_COUNT = 6;
+/** The height of `MAX_LINE_COUNT` lines at the default text size. Larger text shows fewer lines. */
+const MAX_TEXT_HEIGHT = 144;
 /** Gives an empty last line its height. */
 const ZERO_WIDTH_SPACE = '\u200b';
 
@@ -35,7 +37,12 @@ export function ComposerInput({ value, ...inputProps }: ComposerInputProps): Rea
 
 const useStyles = createStyles(({ colors }) => ({
   frame: { flex: 1, overflow: 'hidden', borderRadius: 22, backgroundColor: colors.surfaceVariant },
-  sizer: { marginHorizontal: spacing.lg, marginVertical: 10, opacity: 0 },
+  sizer: {
+    maxHeight: MAX_TEXT_HEIGHT,
+    marginHorizontal: spacing.lg,
+    marginVertical: 10,
+    opacity: 0,
+  },
   input: {
     position: 'absolute',
     width: '100%',

@@ -45,13 +45,7 @@ function MessageHeader({
 
   return (
     <Row gap="xs">
-      <Text
-        variant="caption"
-        weight="semibold"
-        color={tones.text}
-        numberOfLines={1}
-        style={styles.name}
-      >
+      <Text variant="caption" weight="semibold" color={tones.text} numberOfLines={1}>
         {author.name}
       </Text>
       <Text
@@ -116,6 +110,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.pressed,
   },
   avatar: { width: AVATAR_SIZE },
-  name: { flexShrink: 1 },
   details: { flexShrink: 0 },
 }));

@@ -20,7 +20,7 @@ export function QuotedMessage({ quote, namePrefix = '' }: QuotedMessageProps): R
           {namePrefix + author.name}
         </Text>
       )}
-      <Text variant="caption" numberOfLines={1} style={styles.preview}>
+      <Text variant="caption" tone="textSecondary" numberOfLines={1}>
         {quote?.preview ?? 'The original message was deleted'}
       </Text>
     </Stack>
@@ -29,6 +29,4 @@ export function QuotedMessage({ quote, namePrefix = '' }: QuotedMessageProps): R
 
 const styles = StyleSheet.create({
   quote: { paddingLeft: spacing.sm, borderLeftWidth: 3 },
-  // `textSecondary` lacks contrast on the lighter bubbles of the dark theme.
-  preview: { opacity: 0.75 },
 });

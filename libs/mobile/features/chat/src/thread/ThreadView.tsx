@@ -1,7 +1,14 @@
 import type { Channel } from '@covey/domain';
 import type { RouteParams } from '@covey/mobile/core';
-import { createStyles, Screen, ScreenSnackbar, spacing, Stack } from '@covey/mobile/ui';
-import { useMemo, useRef } from 'react';
+import {
+  createStyles,
+  Screen,
+  ScreenSnackbar,
+  spacing,
+  Stack,
+  useShowSnackbar,
+} from '@covey/mobile/ui';
+import { useEffect, useMemo, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +30,14 @@ export function ThreadView({ channel, routeParams }: ThreadViewProps): React.JSX
   const insets = useSafeAreaInsets();
   const listRef = useRef<MessageListHandle>(null);
   const inputRef = useRef<TextInput>(null);
-  const editor = useMessageDraft(channel, () => listRef.current?.showLatest());
+
+  // A snackbar would cover the newest message, so opening the thread and sending both dismiss it.
+  const showSnackbar = useShowSnackbar();
+  useEffect(() => showSnackbar(null), [showSnackbar]);
+  const editor = useMessageDraft(channel, () => {
+    showSnackbar(null);
+    listRef.current?.showLatest();
+  });
   const { speakerId, updateDraft } = editor;
 
   const thread = useMemo<Thread>(

@@ -22,7 +22,7 @@ describeOnRealm('A version 1 database', (getRealms) => {
   });
 
   it('holds its draft', () => {
-    expect(listNoteDrafts(store)).toMatchObject([{ values: { title: 'Unsaved' } }]);
+    expect(listNoteDrafts(store)).toMatchObject([{ title: 'Unsaved' }]);
   });
 
   it('holds its sync cursor', () => {

@@ -55,6 +55,17 @@ test('lists only the title of a note with a hidden preview', async ({ app }) => 
   await expect(app.page.getByText('Moved to Thursday')).toHaveCount(0);
 });
 
+test('clears the error for an empty note once it has a body', async ({ app }) => {
+  await app.fillField('Title', '');
+  await app.fillField('Note', '');
+  await app.pressButton('Save');
+  await expect(app.getByText('Add a title or some text.')).toBeVisible();
+
+  await app.fillField('Note', 'Moved to Friday');
+
+  await expect(app.getByText('Add a title or some text.')).toBeHidden();
+});
+
 test('keeps an unsaved note across a restart', async ({ app }) => {
   await app.restartApp();
   await app.pressButton(/^Dentist/);
@@ -72,6 +83,19 @@ test('leaves no draft once a kept draft is saved', async ({ app }) => {
 
   await expect(app.getByRole('button', /^Dentist/)).toHaveCount(1);
   await expect(app.getByText(/Unsaved notes/)).toBeHidden();
+});
+
+test('keeps a restored draft when later changes to it are discarded', async ({ app }) => {
+  await app.pressButton('Cancel');
+  await app.pressButton('Keep draft');
+  await app.pressButton(/^Dentist/);
+  await app.fillField('Note', 'Moved to Friday');
+  await app.pressButton('Cancel');
+
+  await app.pressButton('Discard changes');
+  await app.pressButton(/^Dentist/);
+
+  await expect(app.getByRole('textbox', 'Note')).toHaveValue('Moved to Thursday');
 });
 
 test('opens the note of a reminder that fires', async ({ app }) => {

@@ -7,7 +7,7 @@ const MAX_SCHEDULED_REMINDER_COUNT = 50;
 /** An inexact alarm can fire this late. Cancelling it sooner would lose the alert. */
 const MAX_ALARM_DELAY_MS = 2 * millisecondsInHour;
 
-export interface ReminderPlan {
+interface ReminderPlan {
   remindersToSchedule: { noteId: string; time: number }[];
   noteIdsToCancel: string[];
 }

@@ -1,8 +1,8 @@
 import { buildNewNoteInput, getNoteInput } from '@covey/domain';
 import { insertTestRecord } from '@covey/test/storage/buildTestRecord';
 import { createTestStore, TestClock } from '@covey/test/storage/createTestStore';
-import { deleteRecord, setLocalValue } from '../records';
-import { getNoteDraftKey, listNoteDrafts } from './noteDrafts';
+import { deleteRecord, deleteRecordForever, getLocalValue, setLocalValue } from '../records';
+import { getNoteDraftKey } from './noteDrafts';
 import { saveNote } from './saveNote';
 
 let store;
@@ -70,27 +70,43 @@ it('keeps a body that changed under an editor in which only the title changed', 
   expect(listBodiesByTitle()).toEqual({ 'New plan': 'from the tablet' });
 });
 
-describe('with a stored draft', () => {
-  let draft;
+it('hides the preview of a copied body when the save hides the preview', () => {
+  const note = insertTestRecord(store, 'Note', { title: 'Plan', body: 'original' });
+  store.updateRecord('Note', note.id, { body: 'from the tablet' });
 
-  beforeEach(() => {
-    draft = buildDraft({ body: 'unsaved' }, insertTestRecord(store, 'Note', { title: 'Plan' }));
-    setLocalValue(store, getNoteDraftKey(draft.noteId), draft);
+  saveNote(store, buildDraft({ body: 'from the phone', isPreviewHidden: true }, note));
+
+  expect(store.findRecords('Note')).toMatchObject([
+    { isPreviewHidden: true },
+    { isPreviewHidden: true },
+  ]);
+});
+
+it('restores a note that was deleted under the open editor', () => {
+  const note = insertTestRecord(store, 'Note', { title: 'Plan', body: 'original' });
+  deleteRecord(store, 'Note', note.id);
+
+  saveNote(store, buildDraft({ body: 'from the phone' }, note));
+
+  expect(listBodiesByTitle()).toEqual({ Plan: 'from the phone' });
+});
+
+it('recreates a note that was purged under the open editor at the current time', () => {
+  const note = insertTestRecord(store, 'Note', { title: 'Plan', body: 'original' });
+  deleteRecordForever(store, 'Note', note.id);
+
+  expect(saveNote(store, buildDraft({ body: 'from the phone' }, note))).toMatchObject({
+    title: 'Plan',
+    body: 'from the phone',
+    createdAt: '2027-01-08T12:00:00.000Z',
   });
+});
 
-  it('lists the draft', () => {
-    expect(listNoteDrafts(store)).toEqual([draft]);
-  });
+it('deletes the draft', () => {
+  const draft = buildDraft({ body: 'unsaved' });
+  setLocalValue(store, getNoteDraftKey(draft.noteId), draft);
 
-  it('deletes the draft on save', () => {
-    saveNote(store, draft);
+  saveNote(store, draft);
 
-    expect(listNoteDrafts(store)).toEqual([]);
-  });
-
-  it('does not list the draft of a deleted note', () => {
-    deleteRecord(store, 'Note', draft.noteId);
-
-    expect(listNoteDrafts(store)).toEqual([]);
-  });
+  expect(getLocalValue(store, getNoteDraftKey(draft.noteId))).toBeNull();
 });

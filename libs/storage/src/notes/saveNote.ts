@@ -1,5 +1,6 @@
 import {
   buildConflictCopy,
+  isPurged,
   noteInputSchema,
   parseInput,
   ValidationError,
@@ -9,7 +10,7 @@ import {
 import { mergeLocalRecord, setLocalValue, type RecordStore } from '../records';
 import { getNoteDraftKey } from './noteDrafts';
 
-function wouldOverwriteOtherBody(stored: Note, body: string, baselineBody: string): boolean {
+function hasBodyConflict(stored: Note, body: string, baselineBody: string): boolean {
   return body !== baselineBody && ![baselineBody, body, ''].includes(stored.body);
 }
 
@@ -24,10 +25,14 @@ export function saveNote(store: RecordStore, { noteId, values, baseline }: NoteD
   return store.runTransaction(() => {
     setLocalValue(store, getNoteDraftKey(noteId), null);
     const stored = store.getRecordOrTombstone('Note', noteId);
-    if (stored === null) return store.createRecord('Note', { ...input, bodyVersions: {} }, noteId);
+    if (stored === null || isPurged('Note', stored)) {
+      return store.createRecord('Note', { ...input, bodyVersions: {} }, noteId);
+    }
 
-    if (wouldOverwriteOtherBody(stored, input.body, baseline.body)) {
-      mergeLocalRecord(store, { type: 'Note', record: buildConflictCopy(stored) });
+    if (hasBodyConflict(stored, input.body, baseline.body)) {
+      const isPreviewHidden = stored.isPreviewHidden || input.isPreviewHidden;
+      const record = buildConflictCopy({ ...stored, isPreviewHidden });
+      mergeLocalRecord(store, { type: 'Note', record });
     }
     return store.updateRecord('Note', noteId, input, baseline);
   });

@@ -14,7 +14,17 @@ import { ReminderField } from './ReminderField';
 
 const KIND_OPTIONS = NOTE_KINDS.map((value) => ({ value, label: NOTE_KIND_LABELS[value] }));
 
-export function NoteFields({ control }: { control: Control<NoteInput> }): React.JSX.Element {
+interface NoteFieldsProps {
+  control: Control<NoteInput>;
+  autoFocus: boolean;
+  onSubmitTitle: () => void;
+}
+
+export function NoteFields({
+  control,
+  autoFocus,
+  onSubmitTitle,
+}: NoteFieldsProps): React.JSX.Element {
   return (
     <>
       <Controller
@@ -34,12 +44,16 @@ export function NoteFields({ control }: { control: Control<NoteInput> }): React.
         name="title"
         label="Title"
         characterLimit={MAX_TITLE_LENGTH}
+        autoFocus={autoFocus}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={onSubmitTitle}
       />
       <FormTextField
         control={control}
         name="body"
         label="Note"
-        hint="You can use **bold**, *italics* and - lists."
+        hint="You can use Markdown, such as **bold** and lists."
         characterLimit={MAX_NOTE_BODY_LENGTH}
         multiline
         style={styles.body}
@@ -56,6 +70,7 @@ export function NoteFields({ control }: { control: Control<NoteInput> }): React.
           />
         )}
       />
+      <ReminderField control={control} />
       <Controller
         control={control}
         name="authorMemberId"
@@ -69,7 +84,6 @@ export function NoteFields({ control }: { control: Control<NoteInput> }): React.
           />
         )}
       />
-      <ReminderField control={control} />
       <Controller
         control={control}
         name="isPreviewHidden"

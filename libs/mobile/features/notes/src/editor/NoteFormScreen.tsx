@@ -1,5 +1,5 @@
 import { buildNewNoteInput, getNoteInput, noteInputSchema, type NoteInput } from '@covey/domain';
-import { useDraftSaver, useLiveQuery, useRecordStore, type ScreenProps } from '@covey/mobile/core';
+import { useDraftSaver, useRecordStore, type ScreenProps } from '@covey/mobile/core';
 import { FormScreen, useSchemaForm, useSheetResult } from '@covey/mobile/ui';
 import {
   getNote,
@@ -10,8 +10,9 @@ import {
 } from '@covey/storage';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
-import { LeaveEditorSheet, RestoredDraftNotice, type DraftChoice } from './DraftControls';
+import { LeaveEditorSheet, type DraftChoice } from './LeaveEditorSheet';
 import { NoteFields } from './NoteFields';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
 
 function readBaseline(reader: RecordReader, noteId: string, memberId: string | null): NoteInput {
   const note = getNote(reader, noteId);
@@ -23,7 +24,7 @@ export function NoteFormScreen({ route }: ScreenProps<'NoteForm'>): React.JSX.El
   const store = useRecordStore();
   const requestResult = useSheetResult();
   const [noteId] = useState(() => route.params?.noteId ?? store.generateId());
-  const isNew = useLiveQuery(getNote, noteId) === null;
+  const [isNew] = useState(() => getNote(store, noteId) === null);
   const { initialDraft, saveDraft, clearDraft } = useDraftSaver(getNoteDraftKey(noteId));
   const [baseline] = useState(
     () => initialDraft?.baseline ?? readBaseline(store, noteId, route.params?.memberId ?? null),
@@ -34,8 +35,11 @@ export function NoteFormScreen({ route }: ScreenProps<'NoteForm'>): React.JSX.El
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) =>
-          saveDraft(isEqual(values, baseline) ? null : { noteId, values, baseline }),
+        callback: ({ name, values }) => {
+          saveDraft(isEqual(values, baseline) ? null : { noteId, values, baseline });
+          // The error for an empty note is on `title`, and a body also resolves it.
+          if (name === 'body' && form.getFieldState('title').invalid) void form.trigger('title');
+        },
       }),
     [form, saveDraft, noteId, baseline],
   );
@@ -45,8 +49,8 @@ export function NoteFormScreen({ route }: ScreenProps<'NoteForm'>): React.JSX.El
     clearDraft();
   };
   const confirmLeave = async (): Promise<boolean> => {
-    const choice = await requestResult<DraftChoice>((onChoose) => (
-      <LeaveEditorSheet onChoose={onChoose} />
+    const choice = await requestResult<DraftChoice>((onSelect) => (
+      <LeaveEditorSheet onSelect={onSelect} />
     ));
     if (choice === 'discard') saveDraft(initialDraft);
     return choice !== null;
@@ -60,7 +64,11 @@ export function NoteFormScreen({ route }: ScreenProps<'NoteForm'>): React.JSX.El
       confirmLeave={confirmLeave}
     >
       {initialDraft !== null && <RestoredDraftNotice onDelete={clearDraft} />}
-      <NoteFields control={form.control} />
+      <NoteFields
+        control={form.control}
+        autoFocus={isNew && initialDraft === null}
+        onSubmitTitle={() => form.setFocus('body')}
+      />
     </FormScreen>
   );
 }

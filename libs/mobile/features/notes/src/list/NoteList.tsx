@@ -1,13 +1,14 @@
-import { getLocalDate, type Note, type NoteDraft } from '@covey/domain';
+import { getLocalDate, type Note } from '@covey/domain';
 import { useDateFormatter, useToday, type PagedResult } from '@covey/mobile/core';
 import { SectionHeading, SectionList, spacing } from '@covey/mobile/ui';
+import type { NoteDraftPreview } from '@covey/storage';
 import { StyleSheet, View } from 'react-native';
 import { NoteCard } from './NoteCard';
 import { NoteDraftSection } from './NoteDraftSection';
 
 interface NoteListProps {
   notes: PagedResult<Note>;
-  drafts: NoteDraft[];
+  drafts: NoteDraftPreview[];
 }
 
 export function NoteList({ notes, drafts }: NoteListProps): React.JSX.Element {

@@ -2,7 +2,7 @@ import { useDeviceServices } from '@covey/mobile/core';
 import { Notice, usePermission } from '@covey/mobile/ui';
 import BellOff from 'lucide-react-native/icons/bell-off';
 
-/** Says that a reminder will not alert, for as long as notifications are not allowed. */
+/** Warns that a reminder will not alert, while the notification permission is not granted. */
 export function NotificationNotice(): React.JSX.Element | null {
   const { permissions } = useDeviceServices();
   const { status, requestPermission } = usePermission('notifications');

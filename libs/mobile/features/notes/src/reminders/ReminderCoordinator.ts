@@ -24,7 +24,7 @@ async function reconcileReminders(store: RecordStore, scheduler: ReminderSchedul
   );
 }
 
-/** Keeps the scheduled notifications in step with the notes, and opens a pressed one's note. */
+/** Reconciles the scheduled notifications with the notes, and opens the note of a pressed one. */
 export function ReminderCoordinator(): null {
   const navigation = useAppNavigation();
   const store = useRecordStore();

@@ -29,7 +29,28 @@ test('filters members by a group, its subgroups included', async ({ app }) => {
   await expect(app.getByTestId('member-card')).toHaveText([/Bee/]);
 });
 
-test('adds someone new from inside the member picker', async ({ app }) => {
+test('asks before it discards a changed selection in the member picker', async ({ app }) => {
+  await app.pressButton('Choose members');
+  await app.getByRole('checkbox', /^Bee/).click();
+
+  await app.getByRole('button', 'Dismiss').click({ position: { x: 20, y: 20 } });
+  await app.pressButton('Keep editing');
+
+  await expect(app.getByRole('checkbox', /^Bee/)).toBeChecked();
+});
+
+test('undoes a change to the members of a group', async ({ app }) => {
+  await app.pressButton('Choose members');
+  await app.getByRole('checkbox', /^Bee/).click();
+  await app.pressButton('Done');
+  await expect(getMemberCard(app, 'Bee')).toBeVisible();
+
+  await app.pressButton('Undo');
+
+  await expect(app.getByRole('heading', 'No one here yet')).toBeVisible();
+});
+
+test('creates a member from inside the member picker', async ({ app }) => {
   await app.pressButton('Choose members');
   await app.fillField('Search members', 'Fox');
 
@@ -57,7 +78,7 @@ test('refuses to move a group into its own subgroup', async ({ app }) => {
   await expect(app.getByRole('radio', /^Kitchen/)).toBeDisabled();
 });
 
-test('keeps the subgroup of a deleted group, and Undo brings the tree back', async ({ app }) => {
+test('keeps the subgroup of a deleted group, and restores the tree on Undo', async ({ app }) => {
   await app.pressButton('Back');
   await app.pressButton('Edit');
   await app.pressButton(/^Delete group/);

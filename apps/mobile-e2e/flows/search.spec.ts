@@ -45,7 +45,7 @@ test('does not match the body of a note with a hidden preview', async ({ app }) 
   await expect(app.getByRole('heading', 'No matches')).toBeVisible();
 });
 
-test('says that a channel is left out once none of its members fronts', async ({ app }) => {
+test('reports an excluded channel when none of its members fronts', async ({ app }) => {
   await app.openTab('Members');
   await getMemberCard(app, 'Atlas').click();
   await app.pressButton('Switch to Atlas');

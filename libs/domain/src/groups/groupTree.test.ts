@@ -1,4 +1,4 @@
-import { findGroupMoveProblem } from './groupMoves';
+import { findGroupMoveViolation } from './groupMoves';
 import { buildGroupTree, listGroupSubtree, type GroupNode } from './groupTree';
 
 function buildTree(parentIdsById: Record<string, string | null>) {
@@ -55,7 +55,7 @@ describe('listGroupSubtree', () => {
   });
 });
 
-describe('findGroupMoveProblem', () => {
+describe('findGroupMoveViolation', () => {
   const tree = buildTree({ a: null, b: 'a', c: 'b', x: null, y: 'x' });
 
   it.each([
@@ -64,10 +64,10 @@ describe('findGroupMoveProblem', () => {
     ['a move of two levels under a top-level group', 'x', 'a', null],
     ['a move into the group itself', 'a', 'a', 'cycle'],
     ['a move into a descendant', 'a', 'c', 'cycle'],
-    ['a new group at the fourth level', null, 'c', 'tooDeep'],
-    ['a move that takes a subgroup to the fourth level', 'x', 'b', 'tooDeep'],
+    ['a new group at the fourth level', null, 'c', 'depthExceeded'],
+    ['a move that takes a subgroup to the fourth level', 'x', 'b', 'depthExceeded'],
     ['a move into a deleted group', 'x', 'missing', 'missingParent'],
-  ])('checks %s', (_, groupId, parentId, expectedProblem) => {
-    expect(findGroupMoveProblem(tree, groupId, parentId)).toBe(expectedProblem);
+  ])('checks %s', (_, groupId, parentId, expectedViolation) => {
+    expect(findGroupMoveViolation(tree, groupId, parentId)).toBe(expectedViolation);
   });
 });

@@ -40,7 +40,7 @@ describe('listFilledCustomFields', () => {
     ]);
   });
 
-  it('skips a value whose definition is gone', () => {
+  it('skips a value whose definition is missing', () => {
     expect(listFilledCustomFields([age], [{ fieldId: canDrive.id, value: true }])).toEqual([]);
   });
 });

@@ -7,13 +7,13 @@ const MAX_EXCERPT_LENGTH = 160;
 
 /** Returns the first of the lines of `text` that contain the most terms. Blank lines are skipped. */
 export function findBestMatchingLine(text: string, terms: readonly string[]): string {
-  let best = { line: '', termCount: -1 };
+  let bestMatch = { line: '', termCount: -1 };
   for (const line of text.split('\n')) {
     const termCount = countMatchingTerms(line, terms);
-    if (termCount > best.termCount && line.trim() !== '') best = { line, termCount };
-    if (best.termCount === terms.length) break;
+    if (termCount > bestMatch.termCount && line.trim() !== '') bestMatch = { line, termCount };
+    if (bestMatch.termCount === terms.length) break;
   }
-  return best.line.trim();
+  return bestMatch.line.trim();
 }
 
 /** Returns the part of `line` around its first match. A line as short as a name stays whole. */

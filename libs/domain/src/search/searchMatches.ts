@@ -1,9 +1,9 @@
 import { normalizeSearchText } from '../text';
 
-// A letter with its accents, or a joined emoji. A highlight that split one would break its shape.
+// A letter with its accents, or a joined emoji. A highlight that split one would render it incorrectly.
 const CHARACTER_CLUSTER_PATTERN = /.(?:\p{M}|\p{Emoji_Modifier}|\u200d.)*/gsu;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -6,12 +6,12 @@ import Folder from 'lucide-react-native/icons/folder';
 const TILE_SIZE = 32;
 const INDENT_WIDTH = 28;
 
-export interface GroupTileProps {
+interface GroupTileProps {
   group: GroupNode;
   isIndented?: boolean;
 }
 
-/** Leads the row of a group in a tree, indented by its depth. */
+/** The leading icon of a group row, indented by the depth of the group. */
 export function GroupTile({ group, isIndented = true }: GroupTileProps): React.JSX.Element {
   const depth = isIndented ? Math.min(group.ancestorIds.length, MAX_GROUP_LEVEL_COUNT) : 0;
 

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 const RING_WIDTH = 2;
 const RING_GAP = 2;
 
-export interface MemberAvatarProps {
+interface MemberAvatarProps {
   member: Pick<MemberSummary, 'name' | 'color' | 'emoji' | 'avatarPath'> & Partial<MemberSummary>;
   size?: number;
   /** The ring is drawn outside `size`, so it does not move the content beside the avatar. */

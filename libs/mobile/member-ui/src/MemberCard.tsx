@@ -18,7 +18,7 @@ import { StyleSheet } from 'react-native';
 import { MemberAvatar } from './MemberAvatar';
 import { useMember } from './useMember';
 
-export interface MemberCardProps {
+interface MemberCardProps {
   memberId: string;
   isFronting?: boolean;
 }

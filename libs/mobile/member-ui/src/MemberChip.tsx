@@ -11,13 +11,7 @@ export function MemberChip({ memberId }: { memberId: string }): React.JSX.Elemen
   return (
     <Row gap="sm" style={[styles.chip, { backgroundColor: tones.tint }]}>
       <MemberAvatar member={member} size={28} />
-      <Text
-        variant="bodySmall"
-        weight="semibold"
-        color={tones.text}
-        numberOfLines={1}
-        style={styles.name}
-      >
+      <Text variant="bodySmall" weight="semibold" color={tones.text} numberOfLines={1}>
         {member.name}
       </Text>
     </Row>
@@ -33,5 +27,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     borderRadius: radius.full,
   },
-  name: { flexShrink: 1 },
 });

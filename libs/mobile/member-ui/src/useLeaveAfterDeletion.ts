@@ -3,8 +3,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 /**
- * Leaves a detail screen that regains focus after its record was deleted, so that its editor closes
- * onto the list. A screen that is in front during the deletion stays, to say what happened.
+ * Pops a detail screen that regains focus after its record was deleted, so that its editor returns
+ * to the list. A screen that is focused during the deletion stays mounted to report it.
  */
 export function useLeaveAfterDeletion(isDeleted: boolean): void {
   const navigation = useAppNavigation();

@@ -78,7 +78,7 @@ describe('deleting a group', () => {
     expect(listIndentedNames()).toEqual(['Middle', '-Bottom']);
   });
 
-  it('brings the tree back on restore, even after an edit to a subgroup', () => {
+  it('restores the tree with the group, even after an edit to a subgroup', () => {
     const { topId, middleId } = addThreeLevels();
     deleteRecord(store, 'Group', topId);
     editGroup(middleId, { name: 'Renamed' });

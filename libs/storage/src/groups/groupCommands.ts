@@ -1,5 +1,5 @@
 import {
-  findGroupMoveProblem,
+  findGroupMoveViolation,
   GROUP_MOVE_MESSAGES,
   groupInputSchema,
   parseInput,
@@ -15,8 +15,8 @@ function assertMoveIsAllowed(
   groupId: string | null,
   parentId: string | null,
 ): void {
-  const problem = findGroupMoveProblem(getGroupTree(store), groupId, parentId);
-  if (problem !== null) throw new ValidationError(GROUP_MOVE_MESSAGES[problem], 'parentId');
+  const violation = findGroupMoveViolation(getGroupTree(store), groupId, parentId);
+  if (violation !== null) throw new ValidationError(GROUP_MOVE_MESSAGES[violation], 'parentId');
 }
 
 export function createGroup(store: RecordStore, input: GroupInput): Group {

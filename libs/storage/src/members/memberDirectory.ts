@@ -4,7 +4,7 @@ import { getLastFrontedAt } from '../front';
 import type { RecordReader } from '../records';
 import { listMemberRows } from './memberQueries';
 
-const RECENT_WINDOW_MS = 30 * millisecondsInDay;
+const RECENT_WINDOW_MS = 180 * millisecondsInDay;
 
 export type MemberSortOrder = 'name' | 'lastFronted' | 'newest';
 
@@ -19,7 +19,7 @@ function listIds(rows: { id: string }[]): string[] {
   return rows.map(({ id }) => id);
 }
 
-/** Finding a member's last session sorts all of their sessions, so frequent fronters share one query. */
+/** A lookup per member costs as much as reading 50 sessions, so recent fronters share one query. */
 function sortByLastFront(reader: RecordReader, memberIds: string[]): string[] {
   // The bound affects only the speed of the sort, never its result.
   const recentSessions = reader.findRows('FrontSession', {

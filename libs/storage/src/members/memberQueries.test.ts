@@ -117,7 +117,7 @@ describe('findMatchingMemberIds', () => {
     expect(findMatchingMemberIds(store, { searchInput: 'ro', groupId })).toEqual(new Set([roseId]));
   });
 
-  it('ignores a group that is gone', () => {
+  it('ignores an unknown group id', () => {
     expect(findMatchingMemberIds(store, { searchInput: '', groupId: randomUUID() })).toBeNull();
   });
 });

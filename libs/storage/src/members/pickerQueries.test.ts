@@ -22,7 +22,7 @@ beforeEach(() => {
   insertTestRecord(store, 'FrontSession', { memberId: cassId, start: switchTime });
 });
 
-function describeEntries(scope: MemberScope, selectedIds: string[] = []) {
+function listEntryLabels(scope: MemberScope, selectedIds: string[] = []) {
   return listMemberPickerEntries(store, scope, selectedIds).map(
     ({ id, section }) => `${section}: ${getMemberSummary(store, id).name}`,
   );
@@ -30,11 +30,11 @@ function describeEntries(scope: MemberScope, selectedIds: string[] = []) {
 
 describe('listMemberPickerEntries', () => {
   it('lists fronters, recent fronters, then the others', () => {
-    expect(describeEntries({})).toEqual(['fronting: Cass', 'recent: Bee', 'others: Atlas']);
+    expect(listEntryLabels({})).toEqual(['fronting: Cass', 'recent: Bee', 'others: Atlas']);
   });
 
   it('lists a selected member right after the fronters', () => {
-    expect(describeEntries({}, [atlasId])).toEqual([
+    expect(listEntryLabels({}, [atlasId])).toEqual([
       'fronting: Cass',
       'selected: Atlas',
       'recent: Bee',
@@ -42,33 +42,33 @@ describe('listMemberPickerEntries', () => {
   });
 
   it('adds custom fronts on request', () => {
-    expect(describeEntries({ includesCustomFronts: true })).toContain('customFronts: Not sure');
+    expect(listEntryLabels({ includesCustomFronts: true })).toContain('customFronts: Not sure');
   });
 
-  it('leaves out a custom front by default, even while it fronts', () => {
+  it('excludes a custom front by default, even while it fronts', () => {
     insertTestRecord(store, 'FrontSession', { memberId: NOT_SURE_MEMBER_ID, isCofront: true });
 
-    expect(describeEntries({})).not.toContain('fronting: Not sure');
+    expect(listEntryLabels({})).not.toContain('fronting: Not sure');
   });
 
   it('adds archived members on request', () => {
-    expect(describeEntries({ includesArchived: true })).toContain('archived: Dormouse');
+    expect(listEntryLabels({ includesArchived: true })).toContain('archived: Dormouse');
   });
 
   it('lists an archived member who is selected', () => {
-    expect(describeEntries({}, [dormouseId])).toContain('archived: Dormouse');
+    expect(listEntryLabels({}, [dormouseId])).toContain('archived: Dormouse');
   });
 
   it('lists only allowed members', () => {
-    expect(describeEntries({ allowedMemberIds: [atlasId] })).toEqual(['others: Atlas']);
+    expect(listEntryLabels({ allowedMemberIds: [atlasId] })).toEqual(['others: Atlas']);
   });
 
-  it('lists no one when no one is allowed', () => {
-    expect(describeEntries({ allowedMemberIds: [] })).toEqual([]);
+  it('returns no entries for empty allowedMemberIds', () => {
+    expect(listEntryLabels({ allowedMemberIds: [] })).toEqual([]);
   });
 
-  it('leaves out excluded members', () => {
-    expect(describeEntries({ excludedMemberIds: [cassId, atlasId] })).toEqual(['recent: Bee']);
+  it('omits excludedMemberIds', () => {
+    expect(listEntryLabels({ excludedMemberIds: [cassId, atlasId] })).toEqual(['recent: Bee']);
   });
 });
 
@@ -77,7 +77,7 @@ describe('listSuggestedMemberIds', () => {
     expect(listSuggestedMemberIds(store, {}, 2)).toEqual([cassId, beeId]);
   });
 
-  it('fills up with allowed members who have not fronted', () => {
+  it('appends allowed members who have not fronted', () => {
     expect(listSuggestedMemberIds(store, { allowedMemberIds: [atlasId, beeId] }, 5)).toEqual([
       beeId,
       atlasId,

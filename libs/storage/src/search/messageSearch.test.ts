@@ -25,14 +25,17 @@ it('searches a channel while one of its members fronts', () => {
   ]);
 });
 
-it('leaves out a channel that no fronter belongs to', () => {
+it('excludes a channel that no fronter belongs to', () => {
   insertTestRecord(store, 'FrontSession', { memberId: insertTestRecord(store, 'Member').id });
 
   expect(searchMessages(store, FIRST_PAGE, ['tea']).records).toEqual([]);
+});
+
+it('counts the excluded channels', () => {
   expect(countUnsearchedChannels(store)).toBe(1);
 });
 
-it('searches only the channels of everyone while no one fronts', () => {
+it('searches only unrestricted channels while no one fronts', () => {
   insertTestRecord(store, 'Message', { channelId: DEFAULT_CHANNEL_ID, text: 'Morning tea' });
 
   expect(searchMessages(store, FIRST_PAGE, ['tea']).records).toMatchObject([
@@ -40,7 +43,7 @@ it('searches only the channels of everyone while no one fronts', () => {
   ]);
 });
 
-it('leaves out a message that arrived after its channel was deleted', () => {
+it('excludes a message that arrived after its channel was deleted', () => {
   const deletedChannelId = insertTestRecord(store, 'Channel').id;
   deleteRecord(store, 'Channel', deletedChannelId);
   insertTestRecord(store, 'Message', { channelId: deletedChannelId, text: 'Late coffee' });

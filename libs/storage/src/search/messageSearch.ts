@@ -22,7 +22,7 @@ function listSearchableChannels(reader: RecordReader): Channel[] {
   return reader.findRecords('Channel').filter((channel) => isChannelVisible(channel, fronterIds));
 }
 
-/** Counts the channels that `searchMessages` leaves out, because no fronter belongs to them. */
+/** Counts the channels that `searchMessages` excludes, because no fronter belongs to them. */
 export function countUnsearchedChannels(reader: RecordReader): number {
   return reader.countRecords('Channel') - listSearchableChannels(reader).length;
 }

@@ -53,7 +53,7 @@ it.each([
   ['habits', 'Habit'],
   ['sleep', 'SleepLog'],
   ['polls', 'Poll'],
-] as const)('leaves out %s while that feature is off', (feature, hiddenType) => {
+] as const)('excludes %s while that feature is off', (feature, hiddenType) => {
   addRecordOfEveryType('Green tea');
 
   setFeatureEnabled(store, feature, false);
@@ -72,7 +72,7 @@ it.each([
   expect(listResults(searchInput)).toMatchObject([{ text: body }]);
 });
 
-it('leaves out deleted records', () => {
+it('excludes deleted records', () => {
   deleteRecord(store, 'Note', insertTestRecord(store, 'Note', { body: 'Green tea' }).id);
 
   expect(listResults('tea')).toEqual([]);

@@ -45,7 +45,7 @@ export interface SearchResultGroup {
   hasMoreResults: boolean;
 }
 
-/** Leaves out the types of features that are turned off. */
+/** Excludes the types of disabled features. */
 export function listSearchableTypes(reader: RecordReader): SearchResultType[] {
   const { enabledFeatures } = getSystem(reader);
   return SEARCH_RESULT_TYPES.filter((type) => {

@@ -1,8 +1,9 @@
-import { findGroupMoveProblem } from '@covey/domain';
+import { findGroupMoveViolation } from '@covey/domain';
 import { formatCount, useAppNavigation, useMemberTerm, useRecordStore } from '@covey/mobile/core';
 import { useMemberPicker } from '@covey/mobile/member-ui';
 import { Button, IconTile, Row, spacing, Stack, Text, useCommand } from '@covey/mobile/ui';
 import { getGroupInput, updateGroup, type GroupOverview } from '@covey/storage';
+import isEqual from 'fast-deep-equal';
 import Folder from 'lucide-react-native/icons/folder';
 import { StyleSheet } from 'react-native';
 
@@ -18,21 +19,23 @@ function GroupActions({ group, tree }: GroupDetailProps): React.JSX.Element {
   const runCommand = useCommand();
   const { pickMembers } = useMemberPicker();
 
-  const chooseMembers = async (): Promise<void> => {
+  const editMembers = async (): Promise<void> => {
     const baseline = getGroupInput(store, group.id);
     const memberIds = await pickMembers({
       title: `Who’s in ${group.name}?`,
       selectedIds: baseline.memberIds,
       includesArchived: true,
     });
-    if (memberIds !== null)
-      runCommand(() => updateGroup(store, group.id, { ...baseline, memberIds }, baseline));
+    if (memberIds === null || isEqual(memberIds, baseline.memberIds)) return;
+    runCommand(() => updateGroup(store, group.id, { ...baseline, memberIds }, baseline), {
+      undoMessage: 'Group updated',
+    });
   };
 
   return (
     <Row gap="sm" align="stretch" isWrapping>
-      <Button isFlexible label={`Choose ${memberTerm.plural}`} onPress={chooseMembers} />
-      {findGroupMoveProblem(tree, null, group.id) === null && (
+      <Button isFlexible label={`Choose ${memberTerm.plural}`} onPress={editMembers} />
+      {findGroupMoveViolation(tree, null, group.id) === null && (
         <Button
           isFlexible
           variant="secondary"

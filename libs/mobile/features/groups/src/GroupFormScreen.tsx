@@ -46,7 +46,7 @@ function DeleteGroupRow({ groupId }: { groupId: string }): React.JSX.Element {
   const leaveForm = useLeaveForm();
   const memberTerm = useMemberTerm();
   const runCommand = useCommand();
-  const deleteAndLeave = useDoubleTapGuard(() => {
+  const deleteGroup = useDoubleTapGuard(() => {
     if (
       runCommand((store) => deleteRecord(store, 'Group', groupId), { undoMessage: 'Group deleted' })
     )
@@ -60,7 +60,7 @@ function DeleteGroupRow({ groupId }: { groupId: string }): React.JSX.Element {
         icon={Trash}
         title="Delete group"
         subtitle={`Its ${memberTerm.plural} and subgroups stay.`}
-        onPress={deleteAndLeave}
+        onPress={deleteGroup}
       />
     </ListCard>
   );
@@ -88,6 +88,7 @@ export function GroupFormScreen({ route }: ScreenProps<'GroupForm'>): React.JSX.
         label="Name"
         characterLimit={MAX_NAME_LENGTH}
         autoFocus={isNew}
+        autoCorrect={false}
         enterKeyHint="done"
       />
       <Controller

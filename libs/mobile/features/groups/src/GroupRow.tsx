@@ -14,7 +14,7 @@ export function GroupRow({ group, isIndented }: GroupRowProps): React.JSX.Elemen
   const counts = [formatCount(group.memberCount, memberTerm)];
   if (group.subgroupCount > 0) counts.push(formatCount(group.subgroupCount, 'subgroup'));
 
-  // `navigate` would reuse the detail screen of the parent. The focus check absorbs a double tap.
+  // `navigate` would reuse the detail screen of the parent. The focus check ignores a second tap.
   const openGroup = (): void => {
     if (navigation.isFocused()) navigation.push('GroupDetail', { groupId: group.id });
   };

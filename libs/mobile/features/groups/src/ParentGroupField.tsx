@@ -1,4 +1,4 @@
-import { findGroupMoveProblem, GROUP_MOVE_MESSAGES } from '@covey/domain';
+import { findGroupMoveViolation, GROUP_MOVE_MESSAGES } from '@covey/domain';
 import { useLiveQuery } from '@covey/mobile/core';
 import { GroupTile } from '@covey/mobile/member-ui';
 import {
@@ -38,7 +38,7 @@ function ParentGroupSheet({ groupId, value, onChange }: ParentGroupProps): React
         variant="bodySmall"
         tone="textSecondary"
         style={styles.rules}
-      >{`${GROUP_MOVE_MESSAGES.tooDeep} ${GROUP_MOVE_MESSAGES.cycle}`}</Text>
+      >{`${GROUP_MOVE_MESSAGES.depthExceeded} ${GROUP_MOVE_MESSAGES.cycle}`}</Text>
       <VirtualList
         hasGutter={false}
         data={tree}
@@ -56,7 +56,7 @@ function ParentGroupSheet({ groupId, value, onChange }: ParentGroupProps): React
             shape="radio"
             title={parent.name}
             leading={<GroupTile group={parent} />}
-            isDisabled={findGroupMoveProblem(tree, groupId, parent.id) !== null}
+            isDisabled={findGroupMoveViolation(tree, groupId, parent.id) !== null}
             isChecked={parent.id === value}
             onChange={() => selectParent(parent.id)}
           />

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { GroupedResultList } from './GroupedResultList';
 import { PagedResultList } from './PagedResultList';
 import type { SearchResultsProps } from './SearchLayout';
-import { UnsearchedChannelsNote } from './UnsearchedChannelsNote';
+import { UnsearchedChannelsCaption } from './UnsearchedChannelsCaption';
 import { useResultTypeAppearances } from './useResultTypeAppearances';
 
 function SingleTypeResults({
@@ -25,25 +25,26 @@ function SingleTypeResults({
 export function GlobalResults({ terms, onClear }: SearchResultsProps): React.JSX.Element {
   const appearances = useResultTypeAppearances();
   const groups = useLiveQuery(searchEverything, terms);
-  const [chosenType, setChosenType] = useState<SearchResultType | null>(null);
+  const [requestedType, setRequestedType] = useState<SearchResultType | null>(null);
   const types = groups.map(({ type }) => type);
-  const selectedType = types.find((type) => type === chosenType) ?? null;
+  const selectedType = types.find((type) => type === requestedType) ?? null;
   const chips = [null, ...types].map((type): ChipListItem => ({
     id: type ?? 'all',
     label: type === null ? 'All' : appearances[type].label,
     isSelected: type === selectedType,
-    onPress: () => setChosenType(type),
+    onPress: () => setRequestedType(type),
   }));
 
   if (groups.length === 0) {
     return (
       <EmptyState
+        isTopAligned
         icon={SearchX}
         title="No matches"
         message="Try another spelling or fewer words. Notes with a hidden preview are found by title only."
         action={{ label: 'Clear search', variant: 'tonal', onPress: onClear }}
       >
-        <UnsearchedChannelsNote />
+        <UnsearchedChannelsCaption />
       </EmptyState>
     );
   }
@@ -53,7 +54,7 @@ export function GlobalResults({ terms, onClear }: SearchResultsProps): React.JSX
         <ChipList chips={chips} />
       </View>
       {selectedType === null ? (
-        <GroupedResultList groups={groups} terms={terms} onSelectType={setChosenType} />
+        <GroupedResultList groups={groups} terms={terms} onSelectType={setRequestedType} />
       ) : (
         <SingleTypeResults key={selectedType} type={selectedType} terms={terms} />
       )}

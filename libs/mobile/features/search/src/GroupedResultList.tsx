@@ -2,7 +2,7 @@ import { SectionHeading, SectionList, spacing } from '@covey/mobile/ui';
 import type { SearchResultGroup, SearchResultType } from '@covey/storage';
 import { StyleSheet } from 'react-native';
 import { SearchResultRow } from './SearchResultRow';
-import { UnsearchedChannelsNote } from './UnsearchedChannelsNote';
+import { UnsearchedChannelsCaption } from './UnsearchedChannelsCaption';
 import { useResultTypeAppearances } from './useResultTypeAppearances';
 
 interface GroupedResultListProps {
@@ -38,7 +38,7 @@ export function GroupedResultList({
       renderRow={(result, position) => (
         <SearchResultRow result={result} terms={terms} {...position} />
       )}
-      ListFooterComponent={UnsearchedChannelsNote}
+      ListFooterComponent={UnsearchedChannelsCaption}
       ListFooterComponentStyle={styles.footer}
     />
   );

@@ -23,11 +23,11 @@ interface SearchResultRowProps {
   isLast: boolean;
 }
 
-/** Markdown syntax is removed, unless the match would go with it, as in the address of a link. */
+/** Removes Markdown syntax, unless that also removes a match, such as one in the URL of a link. */
 function getResultLine({ type, text }: SearchResult, terms: string[]): string {
   const line = findBestMatchingLine(text, terms);
   if (type !== 'Member' && type !== 'Note') return line;
-  const plainLine = getPlainText(line, line.length);
+  const plainLine = getPlainText(line);
   return countMatchingTerms(plainLine, terms) < countMatchingTerms(line, terms) ? line : plainLine;
 }
 

@@ -12,7 +12,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Vote from 'lucide-react-native/icons/vote';
 
-export interface ResultTypeAppearance {
+interface ResultTypeAppearance {
   label: string;
   icon: LucideIcon;
   color: string;

@@ -5,7 +5,7 @@ import { MemberAvatar } from '../MemberAvatar';
 import { SingleMemberSheet } from '../picker/MemberPickerSheets';
 import { useOptionalMember } from '../useMember';
 
-export interface MemberFieldProps extends MemberScope, Omit<FieldProps, 'children'> {
+interface MemberFieldProps extends MemberScope, Omit<FieldProps, 'children'> {
   value: string | null;
   onChange: (memberId: string | null) => void;
   /** What null means, such as "Whole system". Without it, a chosen member cannot be cleared. */

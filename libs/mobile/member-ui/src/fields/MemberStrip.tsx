@@ -20,7 +20,7 @@ const HIT_SLOP = {
   right: spacing.xs,
 };
 
-export interface MemberStripProps extends MemberScope {
+interface MemberStripProps extends MemberScope {
   /** Names the choice for screen readers and titles the picker, such as "Speaking as". */
   label: string;
   /** Also shows `label` at the start of the row. */
@@ -44,7 +44,7 @@ function listOptionIds(
   return [selectedId, ...optionIds].slice(0, optionCount);
 }
 
-/** A one-tap choice among the likeliest members, with a button for the full picker. */
+/** A radio group of the suggested members, with a button for the full picker. */
 export function MemberStrip({
   label,
   isLabelVisible = false,

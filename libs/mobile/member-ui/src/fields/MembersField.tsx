@@ -8,7 +8,7 @@ import { useMembers } from '../useMember';
 
 const MAX_AVATAR_COUNT = 3;
 
-export interface MembersFieldProps extends MemberScope, Omit<FieldProps, 'children'> {
+interface MembersFieldProps extends MemberScope, Omit<FieldProps, 'children'> {
   value: readonly string[];
   onChange: (memberIds: string[]) => void;
   /** What an empty selection means, such as "Everyone". */

@@ -2,7 +2,7 @@ import { useLiveQuery } from '@covey/mobile/core';
 import { ChipList, ColorDot, SearchField, Stack, type ChipListItem } from '@covey/mobile/ui';
 import { getGroupTree, type MemberFilter } from '@covey/storage';
 
-export interface MemberFilterBarProps {
+interface MemberFilterBarProps {
   searchLabel: string;
   filter: MemberFilter;
   onChange: (filter: MemberFilter) => void;

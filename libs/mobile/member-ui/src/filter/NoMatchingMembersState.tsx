@@ -1,7 +1,7 @@
 import { EmptyState, type ButtonProps } from '@covey/mobile/ui';
 import SearchX from 'lucide-react-native/icons/search-x';
 
-export interface NoMatchingMembersStateProps {
+interface NoMatchingMembersStateProps {
   onClearFilter: () => void;
   secondaryAction?: ButtonProps;
 }
@@ -12,6 +12,7 @@ export function NoMatchingMembersState({
 }: NoMatchingMembersStateProps): React.JSX.Element {
   return (
     <EmptyState
+      isTopAligned
       icon={SearchX}
       title="No matches"
       message="No one fits this search or group."

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 const EMPTY_FILTER: MemberFilter = { searchInput: '', groupId: null };
 
-export interface MemberFilterState<Entry> {
+interface MemberFilterState<Entry> {
   filter: MemberFilter;
   setFilter: (filter: MemberFilter) => void;
   clearFilter: () => void;

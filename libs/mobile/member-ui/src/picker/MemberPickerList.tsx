@@ -9,16 +9,16 @@ import { useMemberFilter } from '../filter/useMemberFilter';
 import { getMemberSectionTitle } from '../getMemberSectionTitle';
 import { MemberPickerEmptyState } from './MemberPickerEmptyState';
 import { MemberPickerRow } from './MemberPickerRow';
-import { useQuickAddMember } from './useQuickAddMember';
+import { useNewMemberPrompt } from './useNewMemberPrompt';
 
-export interface MemberPickerListProps extends MemberScope {
+interface MemberPickerListProps extends MemberScope {
   selectionMode: 'single' | 'multiple';
   selectedIds: readonly string[];
   /** Receives the whole selection, in the order in which it was made. */
   onChange: (selectedIds: string[]) => void;
 }
 
-/** The one member picker. It fills its parent, usually a tall `Sheet`, and brings its own gutters. */
+/** Fills its parent, usually a tall `Sheet`, and applies its own horizontal padding. */
 export function MemberPickerList({
   selectionMode,
   selectedIds,
@@ -26,7 +26,7 @@ export function MemberPickerList({
   ...scope
 }: MemberPickerListProps): React.JSX.Element {
   const memberTerm = useMemberTerm();
-  const quickAddMember = useQuickAddMember();
+  const promptForNewMember = useNewMemberPrompt();
   // Rows do not move while they are checked and unchecked.
   const [pinnedIds, setPinnedIds] = useState(selectedIds);
   const entries = useLiveQuery(listMemberPickerEntries, scope, pinnedIds);
@@ -40,7 +40,7 @@ export function MemberPickerList({
     else onChange([...selectedIds, memberId]);
   };
   const addMember = async (): Promise<void> => {
-    const memberId = await quickAddMember(filter.searchInput);
+    const memberId = await promptForNewMember(filter.searchInput);
     if (memberId === null) return;
     clearFilter();
     setPinnedIds([memberId, ...pinnedIds]);

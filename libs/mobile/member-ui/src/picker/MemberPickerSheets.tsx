@@ -59,6 +59,8 @@ export function MultipleMembersSheet({
 }: MultipleMembersRequest & { onSelect: (memberIds: string[]) => void }): React.JSX.Element {
   const closeSheet = useCloseSheet();
   const [selectedIds, setSelectedIds] = useState([...initialIds]);
+  const isSelectionChanged =
+    selectedIds.length !== initialIds.length || selectedIds.some((id) => !initialIds.includes(id));
   const confirmSelection = (): void => {
     onSelect(selectedIds);
     closeSheet();
@@ -68,6 +70,7 @@ export function MultipleMembersSheet({
     <Sheet
       isTall
       title={title}
+      hasUnsavedInput={isSelectionChanged}
       footer={
         <Row gap="sm" isWrapping>
           {selectedIds.length > 0 && (

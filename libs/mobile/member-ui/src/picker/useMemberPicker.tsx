@@ -7,7 +7,7 @@ import {
 } from './MemberPickerSheets';
 
 /** Both functions resolve to ids, or to null if the sheet is dismissed. */
-export interface MemberPicker {
+interface MemberPicker {
   pickMember: (request: SingleMemberRequest) => Promise<string | null>;
   pickMembers: (request: MultipleMembersRequest) => Promise<string[] | null>;
 }

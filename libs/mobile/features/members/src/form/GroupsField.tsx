@@ -11,9 +11,9 @@ import {
 } from '@covey/mobile/ui';
 import { getGroupTree } from '@covey/storage';
 import FolderTree from 'lucide-react-native/icons/folder-tree';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import type { MemberFormFieldProps } from './MemberFormFieldProps';
-import { useState } from 'react';
 
 interface GroupsSheetProps {
   initialGroupIds: string[];

@@ -17,15 +17,15 @@ export function RemovalActions({ memberId }: { memberId: string }): React.JSX.El
   const frontWarning = isFronting ? ' Either way, their front ends now.' : '';
 
   // Unlike `leaveForm`, `goBack` asks before it discards unsaved edits.
-  const archiveAndLeave = (): void => {
+  const archiveProfile = (): void => {
     if (runCommand((store) => archiveMember(store, memberId), { undoMessage: `${name} archived` }))
       goBack();
   };
-  const deleteAndLeave = (): void => {
+  const deleteProfile = (): void => {
     if (runCommand((store) => deleteMember(store, memberId), { undoMessage: `${name} deleted` }))
       leaveForm();
   };
-  const askToKeepHistory = (): void =>
+  const showDeletionMenu = (): void =>
     showMenu({
       title: `Keep ${name}’s history?`,
       message: `This decides whose name shows on past fronts, messages and notes.${frontWarning}`,
@@ -34,14 +34,14 @@ export function RemovalActions({ memberId }: { memberId: string }): React.JSX.El
           title: 'Keep history',
           subtitle: 'The profile is archived, and the name stays on everything.',
           icon: Archive,
-          onPress: archived ? goBack : archiveAndLeave,
+          onPress: archived ? goBack : archiveProfile,
         },
         {
           title: 'Delete profile',
           subtitle: `History shows “Deleted ${memberTerm.singular}” instead. You can restore the profile for ${DELETED_RECORD_RETENTION_DAYS} days.`,
           icon: Trash,
           variant: 'destructive',
-          onPress: deleteAndLeave,
+          onPress: deleteProfile,
         },
       ],
     });
@@ -58,10 +58,10 @@ export function RemovalActions({ memberId }: { memberId: string }): React.JSX.El
               ? 'Ends this front and hides the profile. History stays.'
               : 'Hides the profile from lists. History stays.'
           }
-          onPress={archiveAndLeave}
+          onPress={archiveProfile}
         />
       )}
-      <ListRow variant="destructive" icon={Trash} title="Delete" onPress={askToKeepHistory} />
+      <ListRow variant="destructive" icon={Trash} title="Delete" onPress={showDeletionMenu} />
     </ListCard>
   );
 }

@@ -13,7 +13,7 @@ export function RolesField({ control }: MemberFormFieldProps): React.JSX.Element
     field: { value: roles, onChange },
     fieldState,
   } = useController({ control, name: 'roles' });
-  const isFull = roles.length >= MAX_ROLE_COUNT;
+  const isAtLimit = roles.length >= MAX_ROLE_COUNT;
   const removeRole = useDoubleTapGuard((removedRole: string) =>
     onChange(roles.filter((role) => role !== removedRole)),
   );
@@ -21,7 +21,7 @@ export function RolesField({ control }: MemberFormFieldProps): React.JSX.Element
   return (
     <Field
       label="Roles"
-      hint={isFull ? `A profile holds up to ${MAX_ROLE_COUNT} roles.` : undefined}
+      hint={isAtLimit ? `A profile holds up to ${MAX_ROLE_COUNT} roles.` : undefined}
       error={fieldState.error?.message}
     >
       <Row isWrapping gap="sm">
@@ -35,7 +35,7 @@ export function RolesField({ control }: MemberFormFieldProps): React.JSX.Element
             onPress={() => removeRole(role)}
           />
         ))}
-        {!isFull && (
+        {!isAtLimit && (
           <Chip
             label="Add"
             accessibilityLabel="Add a role"

@@ -8,7 +8,7 @@ export function ArchivedMembersScreen(): React.JSX.Element {
   const goBack = useGoBack();
   const memberTerm = useMemberTerm();
   const { archivedIds } = useLiveQuery(getMemberDirectory);
-  const introduction = `Archived ${memberTerm.plural} keep their profile and history, and stay out of lists until you bring them back.`;
+  const description = `Archived ${memberTerm.plural} keep their profile and history, and stay out of lists until you bring them back.`;
 
   return (
     <Screen title="Archived">
@@ -16,11 +16,11 @@ export function ArchivedMembersScreen(): React.JSX.Element {
         <EmptyState
           icon={Archive}
           title="No one is archived"
-          message={introduction}
+          message={description}
           action={{ label: `Back to ${memberTerm.plural}`, variant: 'tonal', onPress: goBack }}
         />
       ) : (
-        <MemberCardList introduction={introduction} memberIds={archivedIds} />
+        <MemberCardList description={description} memberIds={archivedIds} />
       )}
     </Screen>
   );

@@ -21,7 +21,7 @@ export function CustomFrontsScreen(): React.JSX.Element {
       }
     >
       <MemberCardList
-        introduction={`States you can switch to, such as “Blurry” or “Asleep”. They show in your front history, and aren’t counted as ${memberTerm.plural}.`}
+        description={`States you can switch to, such as “Blurry” or “Asleep”. They show in your front history, and aren’t counted as ${memberTerm.plural}.`}
         memberIds={customFrontIds}
       />
     </Screen>

@@ -5,14 +5,11 @@ import { listFronterIds } from '@covey/storage';
 import { StyleSheet } from 'react-native';
 
 interface MemberCardListProps {
-  introduction: string;
+  description: string;
   memberIds: string[];
 }
 
-export function MemberCardList({
-  introduction,
-  memberIds,
-}: MemberCardListProps): React.JSX.Element {
+export function MemberCardList({ description, memberIds }: MemberCardListProps): React.JSX.Element {
   const fronterIds = useLiveQuery(listFronterIds);
 
   return (
@@ -22,12 +19,12 @@ export function MemberCardList({
         <MemberCard memberId={id} isFronting={fronterIds.includes(id)} />
       )}
       ListHeaderComponent={
-        <Text variant="bodySmall" tone="textSecondary" style={styles.introduction}>
-          {introduction}
+        <Text variant="bodySmall" tone="textSecondary" style={styles.description}>
+          {description}
         </Text>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ introduction: { paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({ description: { paddingBottom: spacing.lg } });

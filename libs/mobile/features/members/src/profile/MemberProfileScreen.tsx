@@ -3,9 +3,10 @@ import { MemberFrontStatistics, useLeaveAfterDeletion } from '@covey/mobile/memb
 import { DeletedRecordScreen, Screen, ScrollContent, TextButton } from '@covey/mobile/ui';
 import { getMember, listMemberGroups } from '@covey/storage';
 import { AboutSection } from './AboutSection';
+import { GroupsSection } from './GroupsSection';
+import { HistorySection } from './HistorySection';
 import { ProfileActions } from './ProfileActions';
 import { ProfileBackground, ProfileHeader } from './ProfileHeader';
-import { GroupsSection, HistorySection } from './ProfileLinks';
 
 export function MemberProfileScreen({
   navigation,

@@ -34,14 +34,14 @@ function FrontButton({ member: { id, name } }: { member: Member }): React.JSX.El
 
 function ArchivedNotice({ member: { id, name } }: { member: Member }): React.JSX.Element {
   const runCommand = useCommand();
-  const unarchiveWithUndo = (): boolean =>
+  const unarchiveProfile = (): boolean =>
     runCommand((store) => unarchiveMember(store, id), { undoMessage: `${name} unarchived` });
 
   return (
     <Notice
       icon={Archive}
       message="This profile is archived. Its history is kept, and it stays out of lists."
-      action={{ label: 'Unarchive', onPress: unarchiveWithUndo }}
+      action={{ label: 'Unarchive', onPress: unarchiveProfile }}
     />
   );
 }

@@ -1,8 +1,7 @@
-import type { GroupSummary, Member } from '@covey/domain';
+import type { Member } from '@covey/domain';
 import { useAppNavigation } from '@covey/mobile/core';
 import { accentColors, ListCard, ListRow, Section } from '@covey/mobile/ui';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Folder from 'lucide-react-native/icons/folder';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 
 export function HistorySection({ member }: { member: Member }): React.JSX.Element {
@@ -29,27 +28,6 @@ export function HistorySection({ member }: { member: Member }): React.JSX.Elemen
             onPress={() => navigation.navigate('ActivitySummary', routeParams)}
           />
         )}
-      </ListCard>
-    </Section>
-  );
-}
-
-export function GroupsSection({ groups }: { groups: GroupSummary[] }): React.JSX.Element {
-  const navigation = useAppNavigation();
-
-  return (
-    <Section title="Groups" detail={groups.length}>
-      <ListCard>
-        {groups.map(({ id, name, color }) => (
-          <ListRow
-            key={id}
-            hasChevron
-            title={name}
-            icon={Folder}
-            iconColor={color}
-            onPress={() => navigation.navigate('GroupDetail', { groupId: id })}
-          />
-        ))}
       </ListCard>
     </Section>
   );

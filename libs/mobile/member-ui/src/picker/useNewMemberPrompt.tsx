@@ -4,7 +4,7 @@ import { TextInputSheet, useSheetResult } from '@covey/mobile/ui';
 import { countMembers, createMember } from '@covey/storage';
 
 /** Returns a function that asks only for a name. It resolves to the new id, or to null if dismissed. */
-export function useQuickAddMember(): (initialName: string) => Promise<string | null> {
+export function useNewMemberPrompt(): (initialName: string) => Promise<string | null> {
   const store = useRecordStore();
   const memberTerm = useMemberTerm();
   const requestResult = useSheetResult();
@@ -18,6 +18,7 @@ export function useQuickAddMember(): (initialName: string) => Promise<string | n
         initialValue={initialName}
         characterLimit={MAX_NAME_LENGTH}
         autoCapitalize="words"
+        autoCorrect={false}
         enterKeyHint="done"
         submitLabel="Add"
         onSubmit={(name) =>

@@ -1,4 +1,4 @@
-import { deriveId, getRecordFields, RECORD_TYPES, type RecordType } from '@covey/domain';
+import { deriveId, RECORD_TYPES, ZERO_HLC, type RecordType } from '@covey/domain';
 import {
   applyImport,
   DEFAULT_IMPORT_CHOICES,
@@ -18,10 +18,9 @@ import { InMemoryEngine } from '../fakes/InMemoryEngine';
 import { createFakeImageEncoder } from './createFakeImageEncoder';
 
 const FIXED_TIME = '2027-01-01T00:00:00.000Z';
-const CHOICES = { ...DEFAULT_IMPORT_CHOICES, endsStaleSessions: false };
 const CONTENT_TYPES = RECORD_TYPES.filter((type) => type !== 'Device' && type !== 'MemberAlias');
 
-export interface Inspection {
+interface Inspection {
   /** The format of the first file. */
   format: ImportFormat | null;
   recordCounts: Record<string, number>;
@@ -29,14 +28,12 @@ export interface Inspection {
   warnings: (ImportWarning & { format: ImportFormat })[];
 }
 
-/** Returns the live records of `type`, oldest first and without their clocks. */
+/** Returns the live records of `type`, oldest first, without unchanged defaults other than System. */
 function listRecords(reader: RecordReader, type: RecordType): object[] {
-  return reader.findRecords(type, { orderBy: { createdAt: 'asc' } }).map((record) => ({
-    id: record.id,
-    ...getRecordFields(record),
-    createdAt: record.createdAt,
-    updatedAt: record.updatedAt,
-  }));
+  return reader
+    .findRecords(type, { orderBy: { createdAt: 'asc' } })
+    .filter(({ hlc }) => type === 'System' || hlc !== ZERO_HLC)
+    .map(({ fieldHlcs, purgeAt, ...record }) => record);
 }
 
 /** Imports the files at `paths`, in order, into an empty database. The result is deterministic. */
@@ -57,16 +54,17 @@ export async function inspectFiles(files: FileSystem, paths: string[]): Promise<
   const warnings: Inspection['warnings'] = [];
   for (const path of paths) {
     const [source] = await readImportFile(files, path);
-    const preview = await previewImport(store, source, CHOICES);
+    const preview = await previewImport(store, source, DEFAULT_IMPORT_CHOICES);
     const report = await applyImport(preview, options);
     format ??= source.format;
     warnings.push(...report.warnings.map((warning) => ({ format: source.format, ...warning })));
   }
 
+  const entries = CONTENT_TYPES.map((type) => [type, listRecords(store, type)] as const);
   return {
     format,
-    recordCounts: Object.fromEntries(CONTENT_TYPES.map((type) => [type, store.countRecords(type)])),
-    records: Object.fromEntries(CONTENT_TYPES.map((type) => [type, listRecords(store, type)])),
+    recordCounts: Object.fromEntries(entries.map(([type, records]) => [type, records.length])),
+    records: Object.fromEntries(entries),
     warnings,
   };
 }

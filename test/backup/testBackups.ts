@@ -5,10 +5,9 @@ import {
   restoreBackup,
   type BackupDependencies,
   type BackupPreview,
-  type ProgressOptions,
   type RestoreMode,
 } from '@covey/backup';
-import type { FileSystem } from '@covey/storage';
+import type { FileSystem, TaskControl } from '@covey/storage';
 import { InMemoryEnvelopeStore } from '../relay/InMemoryEnvelopeStore';
 import { createInProcessDevice, type InProcessDevice } from '../sync/createTestGroup';
 
@@ -46,7 +45,7 @@ export async function restoreBackupBytes(
   device: BackupDependencies,
   bytes: Uint8Array,
   mode: RestoreMode,
-  options?: ProgressOptions,
+  control?: TaskControl,
 ): Promise<void> {
-  await restoreBackup(device, await previewBackupBytes(device, bytes), mode, options);
+  await restoreBackup(device, await previewBackupBytes(device, bytes), mode, control);
 }

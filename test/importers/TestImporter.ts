@@ -21,9 +21,6 @@ import { AttachmentStore, iterateStoredRecords } from '@covey/storage';
 import { createTestStore } from '../storage/createTestStore';
 import { encodeFile } from './exportFixtures';
 
-/** Every fixture is months older than the test clock. */
-const TEST_CHOICES = { ...DEFAULT_IMPORT_CHOICES, endsStaleSessions: false };
-
 export function getWarningCounts({ warnings }: ImportReport): Record<string, number> {
   return Object.fromEntries(warnings.map(({ code, count }) => [code, count]));
 }
@@ -46,7 +43,7 @@ export class TestImporter {
     choices: Partial<ImportChoices> = {},
   ): Promise<ImportPreview> {
     const [source] = await readImportFile(this.files, await this.writeFile(content));
-    return previewImport(this.store, source, { ...TEST_CHOICES, ...choices });
+    return previewImport(this.store, source, { ...DEFAULT_IMPORT_CHOICES, ...choices });
   }
 
   async importFile(

@@ -7,7 +7,7 @@ import {
   openBackupScreen,
   submitNewPassphrase,
   submitPassphrase,
-} from '../support/backupActions';
+} from '../support/backupSteps';
 import { expect, test } from '../support/fixtures';
 import type { PreviewApp } from '../support/PreviewApp';
 

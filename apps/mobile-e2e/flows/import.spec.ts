@@ -92,7 +92,7 @@ test.describe('from More', () => {
     await app.pressButton('Import');
 
     await expect(app.getByRole('alert')).toContainText('nothing was changed');
-    await expect(app.getByRole('switch', /End the last front/)).not.toBeChecked();
+    await expect(app.getByRole('switch', /End the last front/)).toBeChecked();
     await app.setControls({ areWritesFailing: false });
     await confirmImport(app);
   });

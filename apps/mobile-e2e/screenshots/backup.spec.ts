@@ -7,7 +7,7 @@ import {
   saveBackupFile,
   submitNewPassphrase,
   submitPassphrase,
-} from '../support/backupActions';
+} from '../support/backupSteps';
 import { test } from '../support/fixtures';
 import type { PreviewApp } from '../support/PreviewApp';
 

@@ -50,7 +50,7 @@ export async function confirmImport(app: PreviewApp): Promise<void> {
   await expect(app.getByRole('heading', 'Import done')).toBeVisible();
 }
 
-/** Holds every call of a file operation, and resolves to the function that releases them. */
+/** Suspends every call of a file operation, and resolves to the function that resumes them. */
 export async function suspendFileOperation(
   app: PreviewApp,
   methodName: 'getFileSize' | 'deletePath',

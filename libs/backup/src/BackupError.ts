@@ -1,5 +1,5 @@
 export type BackupErrorCode =
-  'notBackup' | 'newerVersion' | 'truncated' | 'corrupted' | 'wrongPassphrase' | 'cancelled';
+  'notBackup' | 'newerVersion' | 'truncated' | 'corrupted' | 'wrongPassphrase';
 
 export class BackupError extends Error {
   override readonly name = 'BackupError';

@@ -7,15 +7,17 @@ import {
   iterateStoredRecords,
   listAttachmentNames,
   purgeExpiredRecords,
+  reportProgress,
   type AttachmentStore,
   type RecordStore,
+  type TaskControl,
 } from '@covey/storage';
 import type { BackupDependencies } from './BackupDependencies';
 import { BACKUP_RECORD_TYPES } from './format/backupPayloads';
 import { BackupWriter } from './format/BackupWriter';
 import { newPassphraseInputSchema, type NewPassphraseInput } from './passphraseInput';
-import { reportProgress, type ProgressOptions } from './progress';
 
+export const BACKUP_FILE_EXTENSION = '.coveybackup';
 export const BACKUP_MIME_TYPE = 'application/octet-stream';
 
 /** Progress counts a record as 1, and a typical attachment takes as long as this many records. */
@@ -37,17 +39,17 @@ type ProgressCounter = (completedWeight: number) => Promise<void>;
 export async function createBackup(
   { store, attachments, sodium }: BackupDependencies,
   input: NewPassphraseInput,
-  options: ProgressOptions = {},
+  control: TaskControl = {},
 ): Promise<CreatedBackup> {
   const { passphrase } = parseInput(newPassphraseInputSchema, input);
   const { files } = attachments;
   const createdAt = store.getNow().toISOString();
-  const fileName = `covey-${getLocalDate(store.getNow())}.coveybackup`;
+  const fileName = `covey-${getLocalDate(store.getNow())}${BACKUP_FILE_EXTENSION}`;
   // Another app may still be reading an earlier backup of the same name.
   const outputDirectory = `${files.temporaryDirectory}/${store.generateId()}`;
   const path = `${outputDirectory}/${fileName}`;
 
-  await reportProgress(options, 0);
+  await reportProgress(control, 0);
   try {
     await files.createDirectory(outputDirectory);
     const writer = await BackupWriter.create(sodium, files, path, passphrase);
@@ -58,7 +60,7 @@ export async function createBackup(
       const names = listAttachmentNames(store, { includesDeleted: true });
       const totalWeight =
         countStoredRecords(store, BACKUP_RECORD_TYPES) + names.length * ATTACHMENT_WEIGHT;
-      const addProgress = createProgressCounter(totalWeight, options);
+      const addProgress = createProgressCounter(totalWeight, control);
       await writeRecords(writer, store, addProgress);
       return writeAttachments(writer, attachments, names, addProgress);
     });
@@ -70,11 +72,11 @@ export async function createBackup(
   }
 }
 
-function createProgressCounter(totalWeight: number, options: ProgressOptions): ProgressCounter {
+function createProgressCounter(totalWeight: number, control: TaskControl): ProgressCounter {
   let weightSum = 0;
   return (completedWeight) => {
     weightSum += completedWeight;
-    return reportProgress(options, weightSum / totalWeight);
+    return reportProgress(control, weightSum / totalWeight);
   };
 }
 
@@ -99,8 +101,7 @@ async function writeAttachments(
   let missingCount = 0;
   for (const name of names) {
     if ((await attachments.getByteLength(name)) === null) missingCount += 1;
-    else
-      await forEachAttachmentChunk(attachments, name, (payload) => writer.appendPayload(payload));
+    await forEachAttachmentChunk(attachments, name, (payload) => writer.appendPayload(payload));
     await addProgress(ATTACHMENT_WEIGHT);
   }
   return missingCount;

@@ -4,6 +4,5 @@ export * from './backupReminder';
 export * from './createBackup';
 export * from './format/inspectBackupFile';
 export * from './passphraseInput';
-export type { ProgressOptions } from './progress';
 export * from './restore/previewBackup';
 export * from './restore/restoreBackup';

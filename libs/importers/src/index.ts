@@ -1,10 +1,9 @@
 export * from './export/exportPluralPort';
 export * from './files/readImportFile';
 export { DEFAULT_IMPORT_CHOICES, type ImportChoices } from './normalizer/NormalizerContext';
-export type { ImportCountKey, ImportReport } from './report/ImportTally';
+export type { ImportCountKey, ImportReport } from './report/ReportBuilder';
 export type { ImportWarning } from './report/WarningCounter';
 export * from './source/ImportSource';
-export { TaskCancelledError, type TaskControl } from './TaskControl';
 export * from './writer/applyImport';
 export type { ImageEncoder } from './writer/AssetWriter';
 export { previewImport, type ImportPreview } from './writer/previewImport';

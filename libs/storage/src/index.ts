@@ -16,3 +16,4 @@ export * from './records';
 export * from './search';
 export * from './sleep';
 export * from './system';
+export * from './tasks';

@@ -1,7 +1,7 @@
 import { decryptMessage } from '@covey/crypto';
+import { reportProgress, type TaskControl } from '@covey/storage';
 import type { BackupDependencies } from '../BackupDependencies';
 import { BackupError } from '../BackupError';
-import { reportProgress, type ProgressOptions } from '../progress';
 import { decodeBackupPayload, type BackupPayload } from './backupPayloads';
 import { buildAdditionalData } from './chunkFrames';
 import type { BackupFile } from './inspectBackupFile';
@@ -15,7 +15,7 @@ export interface BackupSource {
 export async function forEachPayload(
   { sodium, attachments: { files } }: BackupDependencies,
   { file, key }: BackupSource,
-  options: ProgressOptions,
+  control: TaskControl,
   handlePayload: (payload: BackupPayload) => void | Promise<void>,
 ): Promise<void> {
   for (const [chunkIndex, frame] of file.frames.entries()) {
@@ -31,6 +31,6 @@ export async function forEachPayload(
       throw new BackupError(code, `Chunk ${chunkIndex} failed authentication`, { cause });
     }
     await handlePayload(decodeBackupPayload(plaintext));
-    await reportProgress(options, (chunkIndex + 1) / file.frames.length);
+    await reportProgress(control, (chunkIndex + 1) / file.frames.length);
   }
 }

@@ -1,10 +1,10 @@
 import { derivePassphraseKey } from '@covey/crypto';
 import { EPOCH_TIMESTAMP, parseInput, type RecordType, type TypedRecord } from '@covey/domain';
+import { reportProgress, type TaskControl } from '@covey/storage';
 import type { BackupDependencies } from '../BackupDependencies';
 import { forEachPayload, type BackupSource } from '../format/forEachPayload';
 import type { BackupFile } from '../format/inspectBackupFile';
 import { passphraseInputSchema, type PassphraseInput } from '../passphraseInput';
-import { reportProgress, type ProgressOptions } from '../progress';
 import { LocalOnlyRecords } from './LocalOnlyRecords';
 
 /** A type without records is absent. */
@@ -26,10 +26,10 @@ export async function previewBackup(
   dependencies: BackupDependencies,
   file: BackupFile,
   input: PassphraseInput,
-  options: ProgressOptions = {},
+  control: TaskControl = {},
 ): Promise<BackupPreview> {
   const { passphrase } = parseInput(passphraseInputSchema, input);
-  await reportProgress(options, 0);
+  await reportProgress(control, 0);
   const { salt, parameters } = file.header;
   const key = derivePassphraseKey(dependencies.sodium, passphrase, salt, parameters);
 
@@ -42,7 +42,7 @@ export async function previewBackup(
     attachmentCount: 0,
     localOnlyCounts: {},
   };
-  await forEachPayload(dependencies, preview.source, options, (payload) => {
+  await forEachPayload(dependencies, preview.source, control, (payload) => {
     if (payload.kind === 'backupStart') preview.createdAt = payload.createdAt;
     if (payload.kind === 'attachmentChunk' && payload.isLast) preview.attachmentCount += 1;
     if (payload.kind !== 'records') return;

@@ -7,9 +7,13 @@ import {
   type RecordType,
   type TypedRecord,
 } from '@covey/domain';
-import type { BatchRunner, RecordStore } from '@covey/storage';
+import {
+  reportProgress,
+  type BatchRunner,
+  type RecordStore,
+  type TaskControl,
+} from '@covey/storage';
 import isEqual from 'fast-deep-equal';
-import { reportProgress, type ProgressOptions } from '../progress';
 import type { LocalOnlyRecords } from './LocalOnlyRecords';
 
 const DELETIONS_PER_BATCH = 500;
@@ -37,7 +41,7 @@ export async function deleteLocalOnlyRecords(
   store: RecordStore,
   { idsByType }: LocalOnlyRecords,
   runBatch: BatchRunner,
-  options: ProgressOptions,
+  control: TaskControl,
 ): Promise<void> {
   const context = store.getWriteContext();
   // Restoring a parent also restores the dependents that share its `purgeAt`.
@@ -45,7 +49,7 @@ export async function deleteLocalOnlyRecords(
   const targets = [...idsByType].flatMap(([type, ids]) => [...ids].map((id) => ({ type, id })));
 
   for (let index = 0; index < targets.length; index += DELETIONS_PER_BATCH) {
-    await reportProgress(options, index / targets.length);
+    await reportProgress(control, index / targets.length);
     await runBatch(() => {
       for (const { type, id } of targets.slice(index, index + DELETIONS_PER_BATCH)) {
         const previous = store.requireRecordOrTombstone(type, id);

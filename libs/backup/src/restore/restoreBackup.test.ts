@@ -1,5 +1,13 @@
 import { randomBytes } from 'node:crypto';
-import { deleteRecord, deleteRecordForever, getSystem, renameSystem } from '@covey/storage';
+import { MAX_ATTACHMENT_BYTE_LENGTH } from '@covey/domain';
+import {
+  deleteRecord,
+  deleteRecordForever,
+  getSystem,
+  MAX_PAYLOAD_BYTE_LENGTH,
+  renameSystem,
+  TaskCancelledError,
+} from '@covey/storage';
 import {
   createBackupBytes,
   createUnpairedDevice,
@@ -28,8 +36,29 @@ describe.each(['merge', 'replace'] as const)('%s', (mode) => {
     expect(getRecordsByKey(target)).toEqual(getRecordsByKey(source));
   });
 
-  it('restores a file of several chunks', async () => {
-    const content = randomBytes(500_000);
+  it('restores a purged tombstone of every deletable type', async () => {
+    for (const type of BACKUP_RECORD_TYPES.filter((candidate) => candidate !== 'System')) {
+      deleteRecordForever(source.store, type, source.createRecord(type).id);
+    }
+
+    await restoreBackupBytes(target, await createBackupBytes(source), mode);
+
+    expect(getRecordsByKey(target)).toEqual(getRecordsByKey(source));
+  });
+
+  it.each([
+    ['over the sync payload limit', '🌿'.repeat(MAX_PAYLOAD_BYTE_LENGTH)],
+    ['with unprintable characters', '\ufeff\0\u2028\ud83c'],
+  ])('restores a record %s', async (_description, body) => {
+    source.createRecord('Note', { body });
+
+    await restoreBackupBytes(target, await createBackupBytes(source), mode);
+
+    expect(getRecordsByKey(target)).toEqual(getRecordsByKey(source));
+  });
+
+  it.each([0, MAX_ATTACHMENT_BYTE_LENGTH])('restores a file of %i bytes', async (byteLength) => {
+    const content = randomBytes(byteLength);
     const avatarPath = await source.addAttachment(content);
     source.createRecord('Member', { avatarPath });
 
@@ -81,7 +110,7 @@ describe.each(['merge', 'replace'] as const)('%s', (mode) => {
       onProgress: (fraction) => fraction === 1 && controller.abort(),
     });
 
-    await expect(restoration).rejects.toMatchObject({ code: 'cancelled' });
+    await expect(restoration).rejects.toThrow(TaskCancelledError);
     expect(getRecordsByKey(target)).toEqual(recordsBefore);
   });
 });
@@ -114,6 +143,17 @@ describe('merge into existing content', () => {
     await restoreBackupBytes(target, await createBackupBytes(source), 'merge');
 
     expect(getSystem(target.store).name).toBe('The Grove');
+  });
+
+  it('keeps paired devices without members on one system name', async () => {
+    const { deviceA, deviceB } = await createTestGroup();
+    renameSystem(deviceA.store, { name: 'The Grove' });
+    await runCycles(deviceA, deviceB);
+
+    await restoreBackupBytes(deviceA, await createBackupBytes(source), 'merge');
+    await runCycles(deviceA, deviceB, deviceA);
+
+    expect(getSystem(deviceA.store)).toEqual(getSystem(deviceB.store));
   });
 
   it('returns neither the content nor the file of a record deleted forever', async () => {

@@ -1,15 +1,17 @@
-import type { TypedRecord } from '@covey/domain';
+import { DEFAULT_SYSTEM, type TypedRecord } from '@covey/domain';
 import {
+  getSystem,
   listAttachmentNames,
   mergeLocalRecord,
   purgeExpiredRecords,
   reconcileOpenSessions,
-  resetSystemToDefaults,
+  reportProgress,
+  scaleProgress,
   type BatchRunner,
+  type TaskControl,
 } from '@covey/storage';
 import type { BackupDependencies } from '../BackupDependencies';
 import { forEachPayload, type BackupSource } from '../format/forEachPayload';
-import { reportProgress, scaleProgress, type ProgressOptions } from '../progress';
 import { LocalOnlyRecords } from './LocalOnlyRecords';
 import type { BackupPreview, RecordCounts } from './previewBackup';
 import { deleteLocalOnlyRecords, replaceRecord } from './replaceRecords';
@@ -25,46 +27,51 @@ export function restoreBackup(
   dependencies: BackupDependencies,
   preview: BackupPreview,
   mode: RestoreMode,
-  options: ProgressOptions = {},
+  control: TaskControl = {},
 ): Promise<void> {
   const { store } = dependencies;
   const applyBackup = mode === 'merge' ? mergeBackup : replaceWithBackup;
 
   return store.runBulkTransaction(async (runBatch) => {
-    await reportProgress(options, 0);
-    await applyBackup({ ...dependencies, runBatch }, preview, options);
+    await reportProgress(control, 0);
+    await applyBackup({ ...dependencies, runBatch }, preview, control);
     await runBatch(() => {
       purgeExpiredRecords(store);
       reconcileOpenSessions(store);
     });
-    await reportProgress(options, 1);
+    await reportProgress(control, 1);
   });
 }
 
 async function mergeBackup(
   context: RestoreContext,
   { source }: BackupPreview,
-  options: ProgressOptions,
+  control: TaskControl,
 ): Promise<void> {
   const { store, runBatch } = context;
   // Otherwise a system name typed during onboarding would be newer than the backup's.
   const hasMembers = store.countRecords('Member', { isCustomFront: false }) > 0;
-  if (!hasMembers) await runBatch(() => resetSystemToDefaults(store));
+  if (!hasMembers) {
+    // The reset is queued like any change, so a paired device with newer settings sends them again.
+    await runBatch(() =>
+      store.saveChange({ type: 'System', previous: getSystem(store), current: DEFAULT_SYSTEM }),
+    );
+  }
 
-  await applyPayloads(context, source, options, (record) => mergeLocalRecord(store, record));
+  await applyPayloads(context, source, control, (record) => mergeLocalRecord(store, record));
 }
 
 async function replaceWithBackup(
   context: RestoreContext,
   { source, recordCounts, localOnlyCounts }: BackupPreview,
-  options: ProgressOptions,
+  control: TaskControl,
 ): Promise<void> {
   const { store, runBatch } = context;
   const localOnlyRecords = new LocalOnlyRecords(store);
   const readCount = sumCounts(recordCounts);
   const readFraction = readCount / Math.max(1, readCount + sumCounts(localOnlyCounts));
 
-  await applyPayloads(context, source, scaleProgress(options, 0, readFraction), (record) => {
+  await applyPayloads(context, source, scaleProgress(control, 0, readFraction), (record) => {
     replaceRecord(store, record);
     localOnlyRecords.excludeBackupRecord(record);
   });
@@ -72,20 +79,20 @@ async function replaceWithBackup(
     store,
     localOnlyRecords,
     runBatch,
-    scaleProgress(options, readFraction, 1),
+    scaleProgress(control, readFraction, 1),
   );
 }
 
 function applyPayloads(
   context: RestoreContext,
   source: BackupSource,
-  options: ProgressOptions,
+  control: TaskControl,
   applyRecord: (record: TypedRecord) => void,
 ): Promise<void> {
   const { store, attachments, runBatch } = context;
   let referencedNames: Set<string> | undefined;
 
-  return forEachPayload(context, source, options, async (payload) => {
+  return forEachPayload(context, source, control, async (payload) => {
     if (payload.kind === 'records') await runBatch(() => payload.records.forEach(applyRecord));
     if (payload.kind !== 'attachmentChunk') return;
 

@@ -34,7 +34,10 @@ function convertSleepLog(sleepLog: SleepLog): object {
 }
 
 function convertPoll(reader: RecordReader, poll: Poll): object {
-  const votes = reader.findRecords('Vote', { where: { pollId: poll.id } });
+  // A vote for earlier options may have been cast while the poll was anonymous.
+  const votes = reader
+    .findRecords('Vote', { where: { pollId: poll.id } })
+    .filter(({ optionIds }) => poll.options.some(({ id }) => optionIds.includes(id)));
   // Even without a name, a vote's id or time would identify an anonymous voter.
   const namedVotes = poll.anonymous ? [] : votes;
   return {

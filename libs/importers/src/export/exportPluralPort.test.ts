@@ -6,12 +6,11 @@ import {
   getVoteId,
   RECORD_TYPES,
 } from '@covey/domain';
-import { deleteRecord, renameSystem, setMemberTerm } from '@covey/storage';
+import { deleteRecord, renameSystem, setMemberTerm, TaskCancelledError } from '@covey/storage';
 import { getFixtureTimestamp, PNG_BYTES } from '@covey/test/importers/exportFixtures';
 import { TestImporter } from '@covey/test/importers/TestImporter';
 import { insertTestRecord } from '@covey/test/storage/buildTestRecord';
 import { strFromU8, unzipSync } from 'fflate';
-import { TaskCancelledError } from '../TaskControl';
 import { exportPluralPort } from './exportPluralPort';
 
 const EXPORT_PATH = '/temporary/export.zip';
@@ -47,7 +46,7 @@ function insertVote(pollId, voterMemberId, options) {
   });
 }
 
-async function insertOneOfEverything() {
+async function insertRecordOfEachType() {
   const [start, end] = [getFixtureTimestamp(1), getFixtureTimestamp(8)];
   renameSystem(device.store, { name: 'The Harbor' });
   setMemberTerm(device.store, { singular: 'headmate', plural: 'headmates' });
@@ -164,7 +163,7 @@ function describeContent({ store }) {
 }
 
 it('gives an empty app the same content', async () => {
-  await insertOneOfEverything();
+  await insertRecordOfEachType();
   const emptyDevice = new TestImporter();
 
   const report = await emptyDevice.importFile(await exportZip());
@@ -174,7 +173,7 @@ it('gives an empty app the same content', async () => {
 });
 
 it('adds nothing to the app that it came from', async () => {
-  await insertOneOfEverything();
+  await insertRecordOfEachType();
 
   expect((await device.importFile(await exportZip())).hasChanges).toBe(false);
 });
@@ -191,9 +190,30 @@ it('counts an attachment that is not on this device', async () => {
   expect((await runExport()).missingAttachmentCount).toBe(1);
 });
 
+it('makes a background write wait, so that the file is one snapshot', async () => {
+  const noteCounts = [];
+  const onProgress = () => {
+    void device.store.runWhenIdle(() => insertRecord('Note', {}));
+    noteCounts.push(device.store.countRecords('Note'));
+  };
+
+  await runExport({ onProgress });
+
+  expect(noteCounts).toEqual([0]);
+});
+
 it('leaves no file when cancelled', async () => {
   await expect(runExport({ signal: AbortSignal.abort() })).rejects.toThrow(TaskCancelledError);
   expect(await device.files.getFileSize(EXPORT_PATH)).toBeNull();
+});
+
+it('omits a vote that was cast before its poll was edited', async () => {
+  const pollId = insertRecord('Poll', { question: 'Drinks?', options: OPTIONS });
+  insertVote(pollId, insertRecord('Member', { name: 'Ash' }), [{ id: randomUUID() }]);
+
+  const [poll] = JSON.parse(await exportText()).extensions.covey.polls;
+
+  expect(poll).toMatchObject({ voter_count: 0, votes: [] });
 });
 
 describe('an anonymous poll', () => {

@@ -1,14 +1,14 @@
 import type { RecordType } from '@covey/domain';
 import {
   listAttachmentNames,
-  yieldToEventLoop,
+  reportProgress,
   type AttachmentStore,
   type RecordStore,
+  type TaskControl,
 } from '@covey/storage';
 import { strToU8 as encodeUtf8 } from 'fflate';
 import { MAX_IMPORT_BYTE_LENGTH } from '../files/limits';
 import { iterateBatches } from '../parsing/collections';
-import { throwIfCancelled, type TaskControl } from '../TaskControl';
 import { buildPluralPortDocument } from './buildPluralPortDocument';
 import { iterateJsonText } from './iterateJsonText';
 import { getAssetEntryPath } from './listAssetRows';
@@ -59,12 +59,11 @@ async function writeArchive(writer: ZipFileWriter, options: ExportOptions): Prom
   });
 
   const rowCount = STREAMED_TYPES.reduce((sum, type) => sum + store.countRecords(type), 0);
+  const totalStepCount = rowCount + attachmentNames.length;
   let completedStepCount = 0;
-  const completeSteps = async (stepCount: number): Promise<void> => {
+  const completeSteps = (stepCount: number): Promise<void> => {
     completedStepCount += stepCount;
-    options.onProgress?.(Math.min(1, completedStepCount / (rowCount + attachmentNames.length)));
-    await yieldToEventLoop();
-    throwIfCancelled(options);
+    return reportProgress(options, Math.min(1, completedStepCount / totalStepCount));
   };
 
   let documentByteLength = 0;
@@ -97,7 +96,10 @@ export async function exportPluralPort(
   const { files } = options.attachments;
   await files.deletePath(path);
   try {
-    return await writeArchive(new ZipFileWriter(files, path), options);
+    // The transaction makes sync and purges wait, so that the file is one snapshot.
+    return await options.store.runBulkTransaction(() =>
+      writeArchive(new ZipFileWriter(files, path), options),
+    );
   } catch (error) {
     await files.deletePath(path);
     throw error;

@@ -1,52 +1,67 @@
 import { ValidationError } from '@covey/domain';
-import { parseChunked } from '@discoveryjs/json-ext';
+import { JSONParser, TokenizerError, TokenParserError } from '@streamparser/json';
 import { REFUSAL_TEXTS } from '../report/refusalTexts';
-import { createStrictUtf8Decoder, decodeUtf8 } from './decodeUtf8';
+import { decodeUtf8 } from './decodeUtf8';
+
+const HEADER_BYTE_LENGTH = 1024;
 
 /** The chunks of a file, each read when it is requested. Hermes has no async iterators. */
 export type ByteChunks = Iterable<Promise<Uint8Array>>;
 
-/** Names the cause for a file that is not a JSON object. */
+/** Functions that replace each element of an array, by the array's path, such as `chat.messages`. */
+type ElementConverters = Map<string, (element: unknown) => unknown>;
+
+/** Names the cause for a file that does not start as a JSON object in UTF-8. */
 function assertJsonHeader(firstChunk: Uint8Array): void {
-  const header = decodeUtf8(firstChunk);
+  const header = decodeUtf8(firstChunk.subarray(0, HEADER_BYTE_LENGTH));
+  if (/^\s*\{(?!\0)/.test(header)) return;
   if (/^AMP(AR|DB)/.test(header)) throw new ValidationError(REFUSAL_TEXTS.ampersandArchive);
-  // A byte-order mark of another encoding passes here, so that the refusal names the encoding.
-  if (!/^[\s\0\ufffd]*\{/.test(header)) throw new ValidationError(REFUSAL_TEXTS.unknownFormat);
+  if (/^[\s\0\ufffd]*\{/.test(header)) throw new ValidationError(REFUSAL_TEXTS.invalidEncoding);
+  throw new ValidationError(REFUSAL_TEXTS.unknownFormat);
 }
 
-function* iterateTexts(chunks: ByteChunks): Generator<Promise<string>> {
-  const decoder = createStrictUtf8Decoder();
-  let chunkCount = 0;
-  const decodeChunk = (bytes: Uint8Array): string => {
-    if (chunkCount === 1) assertJsonHeader(bytes);
-    try {
-      return decoder.decode(bytes, { stream: true });
-    } catch {
-      throw new ValidationError(REFUSAL_TEXTS.invalidEncoding);
+/** Replaces the parser's errors, because their messages quote the file, which can hold tokens. */
+function parseChunk(parser: JSONParser, bytes: Uint8Array): void {
+  try {
+    parser.write(bytes);
+  } catch (error) {
+    if (error instanceof TokenizerError || error instanceof TokenParserError) {
+      throw new ValidationError(REFUSAL_TEXTS.damagedJson);
     }
-  };
-  for (const chunk of chunks) {
-    chunkCount += 1;
-    yield chunk.then(decodeChunk);
+    // The parser's `TextDecoder` throws a `TypeError` for bytes that are not UTF-8.
+    const isEncodingError = (error as Error).name === 'TypeError';
+    throw isEncodingError ? new ValidationError(REFUSAL_TEXTS.invalidEncoding) : error;
   }
-  if (chunkCount === 0) throw new ValidationError(REFUSAL_TEXTS.emptyFile);
 }
 
 /**
  * Parses one chunk at a time, because the text of a whole file takes twice the file's size in memory.
  * Rejects with a `ValidationError` that names the cause unless the file is a JSON object in UTF-8.
  */
-export async function decodeJson(chunks: ByteChunks): Promise<unknown> {
-  // `parseChunked` awaits each element, which its types do not say.
-  const texts = iterateTexts(chunks) as Iterable<unknown> as Iterable<string>;
-  // Its return value hides a file that ends after an inner bracket. This callback does not.
-  const completeValues: unknown[] = [];
-  try {
-    await parseChunked(texts, { onRootValue: (value) => void completeValues.push(value) });
-  } catch (error) {
-    // A syntax error's own message quotes the file, which can hold tokens.
-    throw error instanceof SyntaxError ? new ValidationError(REFUSAL_TEXTS.damagedJson) : error;
+export async function decodeJson(
+  chunks: ByteChunks,
+  convertersByPath: ElementConverters = new Map(),
+): Promise<unknown> {
+  const elementPaths = [...convertersByPath.keys()].map((path) => `$.${path}.*`);
+  const parser = new JSONParser({ paths: ['$', ...elementPaths] });
+  let rootValue: unknown;
+  parser.onValue = ({ value, key, parent, stack: [, ...ancestors] }) => {
+    if (parent === undefined) rootValue = value;
+    if (!Array.isArray(parent)) return;
+    const convertElement = convertersByPath.get(
+      ancestors.map((ancestor) => ancestor.key).join('.'),
+    );
+    if (convertElement !== undefined) Reflect.set(parent, Number(key), convertElement(value));
+  };
+
+  let chunkCount = 0;
+  for (const chunk of chunks) {
+    const bytes = await chunk;
+    if (chunkCount === 0) assertJsonHeader(bytes);
+    parseChunk(parser, bytes);
+    chunkCount += 1;
   }
-  if (completeValues.length === 0) throw new ValidationError(REFUSAL_TEXTS.damagedJson);
-  return completeValues[0];
+  if (chunkCount === 0) throw new ValidationError(REFUSAL_TEXTS.emptyFile);
+  if (rootValue === undefined) throw new ValidationError(REFUSAL_TEXTS.damagedJson);
+  return rootValue;
 }

@@ -1,13 +1,17 @@
 import { compareStrings, ValidationError } from '@covey/domain';
-import { yieldToEventLoop, type FileSystem } from '@covey/storage';
+import {
+  throwIfCancelled,
+  yieldToEventLoop,
+  type FileSystem,
+  type TaskControl,
+} from '@covey/storage';
 import { parseImportJson } from '../formats/parseImportJson';
 import { parseAvatarArchive } from '../formats/simply-plural/parseAvatarArchive';
 import { REFUSAL_TEXTS } from '../report/refusalTexts';
 import { WarningCounter } from '../report/WarningCounter';
 import type { ImportSource } from '../source/ImportSource';
 import { RecordIdMap } from '../source/RecordIdMap';
-import { throwIfCancelled, type TaskControl } from '../TaskControl';
-import { decodeJson, type ByteChunks } from './decodeJson';
+import type { ByteChunks } from './decodeJson';
 import { MAX_IMPORT_BYTE_LENGTH, MEBIBYTE } from './limits';
 import { isZipFile, ZIP_SIGNATURE, ZipArchive } from './ZipArchive';
 
@@ -51,7 +55,7 @@ function createSource(
 async function parseJsonFile(chunks: ByteChunks): Promise<ImportSource> {
   const parserWarnings = new WarningCounter();
   return createSource({
-    ...parseImportJson(await decodeJson(chunks), parserWarnings),
+    ...(await parseImportJson(chunks, parserWarnings)),
     parserWarnings,
   });
 }
@@ -75,7 +79,10 @@ async function parseArchive(archive: ZipArchive, control: TaskControl): Promise<
   const documentPaths = listDocumentPaths(archive);
   if (documentPaths.length === 0) {
     const data = parseAvatarArchive(archive.listPaths());
-    return data === null ? [] : [createSource({ format: 'simply-plural-avatars', data, archive })];
+    if (data === null) return [];
+    // A ZIP that was unpacked and compressed again has its images in a directory.
+    const archiveDirectory = getDirectory(data.avatars?.[0]?.asset.entryPaths?.[0] ?? '');
+    return [createSource({ format: 'simply-plural-avatars', data, archive, archiveDirectory })];
   }
 
   const sources: ImportSource[] = [];
@@ -114,9 +121,8 @@ export async function readImportFile(
     (position) => files.readBytes(path, position, CHUNK_BYTE_LENGTH),
     control,
   );
-  const [firstSource, ...otherSources] = isZipFile(
-    await files.readBytes(path, 0, ZIP_SIGNATURE.length),
-  )
+  const leadingBytes = await files.readBytes(path, 0, ZIP_SIGNATURE.length);
+  const [firstSource, ...otherSources] = isZipFile(leadingBytes)
     ? await parseArchive(new ZipArchive(await joinChunks(chunks, byteLength)), control)
     : [await parseJsonFile(chunks)];
   if (firstSource === undefined) throw new ValidationError(REFUSAL_TEXTS.unknownFormat);
@@ -128,8 +134,9 @@ export async function addAvatarArchive(
   source: ImportSource,
   files: FileSystem,
   path: string,
+  control?: TaskControl,
 ): Promise<ImportSource> {
-  const [{ format, archive, archiveDirectory }] = await readImportFile(files, path);
+  const [{ format, archive, archiveDirectory }] = await readImportFile(files, path, control);
   if (format !== 'simply-plural-avatars') throw new ValidationError(REFUSAL_TEXTS.notAvatarArchive);
   return { ...source, archive, archiveDirectory };
 }

@@ -1,4 +1,5 @@
 import { ValidationError } from '@covey/domain';
+import { decodeJson, type ByteChunks } from '../files/decodeJson';
 import { listRows, readObject, type JsonObject } from '../parsing/jsonValues';
 import { REFUSAL_TEXTS } from '../report/refusalTexts';
 import type { WarningCounter } from '../report/WarningCounter';
@@ -9,7 +10,13 @@ import { parseOctocon } from './parseOctocon';
 import { parsePluralKit } from './parsePluralKit';
 import { parseTupperbox } from './parseTupperbox';
 import { parsePluralPort } from './pluralport/parsePluralPort';
+import { CONVERSATION_MESSAGES } from './pluralport/readChat';
+import { FRONT_PERIODS } from './pluralport/readFronting';
 import { parseSimplyPlural } from './simply-plural/parseSimplyPlural';
+import { CHAT_MESSAGES } from './simply-plural/readChat';
+import { FRONT_HISTORY } from './simply-plural/readFrontHistory';
+
+const STREAMED_COLLECTIONS = [FRONT_HISTORY, CHAT_MESSAGES, FRONT_PERIODS, CONVERSATION_MESSAGES];
 
 interface JsonFormat {
   format: ImportFormat;
@@ -48,12 +55,18 @@ const JSON_FORMATS: JsonFormat[] = [
   },
 ];
 
-/** Detects the format of `json` from its content and parses it. */
-export function parseImportJson(
-  json: unknown,
+/** Detects the format of a JSON file from its content and parses it. */
+export async function parseImportJson(
+  chunks: ByteChunks,
   warnings: WarningCounter,
-): { format: ImportFormat; data: SourceData } {
-  const file = readObject(json);
+): Promise<{ format: ImportFormat; data: SourceData }> {
+  const convertersByPath = new Map(
+    STREAMED_COLLECTIONS.map((collection) => [
+      collection.path,
+      (row: unknown) => collection.convertRow(row, warnings),
+    ]),
+  );
+  const file = readObject(await decodeJson(chunks, convertersByPath));
   const match = JSON_FORMATS.find(({ isMatch }) => isMatch(file));
   if (match === undefined) throw new ValidationError(REFUSAL_TEXTS.unknownFormat);
   return { format: match.format, data: match.parseFile(file, warnings) };

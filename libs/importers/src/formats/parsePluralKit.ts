@@ -36,7 +36,7 @@ const memberSchema = profileSchema.extend({
   proxy_tags: rawList,
 });
 
-const groupSchema = profileSchema.extend({ members: textList });
+const groupSchema = profileSchema.extend({ icon: optionalText, members: textList });
 
 const switchSchema = z
   .object({ timestamp: optionalTime, members: z.array(requiredText) })
@@ -49,10 +49,13 @@ export function parsePluralKit(file: JsonObject, warnings: WarningCounter): Sour
   // The file lists the newest switch first, which decides the order of equal timestamps.
   const switches = readRows(file.switches, switchSchema, warnings).reverse();
   warnings.addWarning('proxyTags', members.flatMap((row) => row.proxy_tags).length);
-  warnings.addWarning(
-    'unsupportedData',
-    [...members, ...groups].filter((row) => row.banner).length,
-  );
+  const unsupportedValues = [
+    file.avatar_url,
+    file.banner,
+    ...members.map((row) => row.banner),
+    ...groups.flatMap((row) => [row.banner, row.icon, row.name && row.display_name]),
+  ];
+  warnings.addWarning('unsupportedData', unsupportedValues.filter(Boolean).length);
 
   return {
     app: PLURALKIT_APP_ID,

@@ -3,11 +3,11 @@ import { WarningCounter } from '../report/WarningCounter';
 import { IMPORT_FORMAT_NAMES, type ImportSource } from '../source/ImportSource';
 import type { IdScope } from '../source/RecordIdMap';
 import type { SourceData, SourceNote } from '../source/SourceData';
-import { MemberDirectory } from './MemberDirectory';
+import { MemberResolver } from './MemberResolver';
 
 /** What the user decides in the preview. */
 export interface ImportChoices {
-  /** Whether a member who was already imported from another app arrives only once. */
+  /** Whether a member who was already imported from another app reuses that record. */
   combinesMatchedMembers: boolean;
   endsStaleSessions: boolean;
   includesEncryptedMessages: boolean;
@@ -15,8 +15,7 @@ export interface ImportChoices {
 
 export const DEFAULT_IMPORT_CHOICES: ImportChoices = {
   combinesMatchedMembers: true,
-  // Left open, such a session would count every day since the export as fronting.
-  endsStaleSessions: true,
+  endsStaleSessions: false,
   includesEncryptedMessages: false,
 };
 
@@ -46,9 +45,9 @@ export class NormalizerContext {
   readonly data: SourceData;
   readonly formatName: string;
   readonly warnings: WarningCounter;
-  readonly members: MemberDirectory;
+  readonly members: MemberResolver;
   readonly lastActivityTime: number | null;
-  /** Notes that preserve text for which another record has no room. */
+  /** Notes that preserve text which no field of another record can hold. */
   readonly overflowNotes: SourceNote[] = [];
   staleFront: StaleFront | null = null;
 
@@ -61,7 +60,7 @@ export class NormalizerContext {
     this.data = source.data;
     this.formatName = IMPORT_FORMAT_NAMES[source.format];
     this.warnings = new WarningCounter(source.parserWarnings);
-    this.members = new MemberDirectory(source, reader, choices.combinesMatchedMembers);
+    this.members = new MemberResolver(source, reader, choices.combinesMatchedMembers);
     this.lastActivityTime = findLastActivityTime(source.data, now);
   }
 

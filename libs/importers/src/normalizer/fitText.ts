@@ -1,9 +1,9 @@
 import { MAX_TITLE_LENGTH } from '@covey/domain';
-import { FALLBACK_NAME } from './MemberDirectory';
+import { FALLBACK_NAME } from './MemberResolver';
 import type { NormalizerContext } from './NormalizerContext';
 import { truncateText } from './splitText';
 
-export interface TextSlot {
+export interface TargetField {
   maxLength: number;
   /** What users call the text, such as "Description". */
   label: string;
@@ -14,22 +14,22 @@ export interface TextSlot {
 }
 
 /**
- * Returns as much of `text` as `slot` holds. A note continues a long text, and repeats a name or
+ * Returns as much of `text` as `target` holds. A note continues a long text, and repeats a name or
  * another short text in full.
  */
-export function fitText(context: NormalizerContext, text: string, slot: TextSlot): string {
-  const fittedText = truncateText(text, slot.maxLength);
+export function fitText(context: NormalizerContext, text: string, target: TargetField): string {
+  const fittedText = truncateText(text, target.maxLength);
   if (fittedText.length === text.length) return text;
 
-  const isContinued = slot.maxLength > MAX_TITLE_LENGTH;
+  const isContinued = target.maxLength > MAX_TITLE_LENGTH;
   context.warnings.addWarning('longText');
   context.overflowNotes.push({
-    id: JSON.stringify([slot.label, slot.rowId]),
+    id: JSON.stringify([target.label, target.rowId]),
     kind: 'thought',
-    title: `${slot.label} (${isContinued ? 'continued' : 'in full'})`,
+    title: `${target.label} (${isContinued ? 'continued' : 'in full'})`,
     body: isContinued ? text.slice(fittedText.length) : text,
-    memberId: slot.memberId,
-    time: slot.time,
+    memberId: target.memberId,
+    time: target.time,
   });
   return fittedText;
 }
@@ -37,12 +37,16 @@ export function fitText(context: NormalizerContext, text: string, slot: TextSlot
 export function fitOptionalText(
   context: NormalizerContext,
   text: string | null | undefined,
-  slot: TextSlot,
+  target: TargetField,
 ): string | null {
-  return text === null || text === undefined ? null : fitText(context, text, slot);
+  return text === null || text === undefined ? null : fitText(context, text, target);
 }
 
-export function fitName(context: NormalizerContext, name: string | null, slot: TextSlot): string {
+export function fitName(
+  context: NormalizerContext,
+  name: string | null,
+  target: TargetField,
+): string {
   if (name === null) context.warnings.addWarning('blankName');
-  return fitText(context, name?.trim() ?? FALLBACK_NAME, slot);
+  return fitText(context, name?.trim() ?? FALLBACK_NAME, target);
 }

@@ -50,6 +50,7 @@ function repairParentIds(groups: SourceGroup[], warnings: WarningCounter): Map<s
 export function* normalizeGroups(context: NormalizerContext): Generator<ImportRecord> {
   const groups = context.dropDuplicates(context.data.groups);
   const parentIds = repairParentIds(groups, context.warnings);
+  context.warnings.addWarning('unsupportedData', groups.filter(({ emoji }) => emoji).length);
 
   for (const [index, group] of groups.entries()) {
     const name = fitName(context, group.name, {

@@ -1,5 +1,4 @@
 import {
-  BLANK_FIELDS,
   countCharacters,
   MAX_CUSTOM_FIELD_TEXT_LENGTH,
   MAX_CUSTOM_FIELD_TOTAL_TEXT_LENGTH,
@@ -7,22 +6,24 @@ import {
   MAX_NAME_LENGTH,
   MAX_PRONOUNS_LENGTH,
   MAX_ROLE_COUNT,
-  ValidationError,
   type CustomFieldValue,
   type FieldsOf,
 } from '@covey/domain';
-import { REFUSAL_TEXTS } from '../report/refusalTexts';
 import type { SourceMember } from '../source/SourceData';
-import { fitOptionalText, fitText, type TextSlot } from './fitText';
+import { fitOptionalText, fitText, type TargetField } from './fitText';
 import { formatOptionalTime, type ImportRecord } from './ImportRecord';
 import { locateAsset } from './locateAsset';
-import { getAliasId } from './MemberDirectory';
 import { normalizeColor } from './normalizeColor';
 import type { NormalizerContext } from './NormalizerContext';
 import { parseFieldValue, resolveFields, type ResolvedField } from './resolveFields';
 import { truncateText } from './splitText';
 
-function createSlot(member: SourceMember, label: string, maxLength: number, key = ''): TextSlot {
+function createTarget(
+  member: SourceMember,
+  label: string,
+  maxLength: number,
+  key = '',
+): TargetField {
   return { label, maxLength, rowId: `${member.id}/${key}`, memberId: member.id };
 }
 
@@ -38,7 +39,7 @@ function listFieldValues(
     if (type !== 'text') return { fieldId, value: parseFieldValue(text, type) ?? text };
 
     const maxLength = Math.min(MAX_CUSTOM_FIELD_TEXT_LENGTH, remainingLength);
-    const value = fitText(context, text, createSlot(member, label, maxLength, fieldId));
+    const value = fitText(context, text, createTarget(member, label, maxLength, fieldId));
     remainingLength -= countCharacters(value);
     return value === '' ? [] : { fieldId, value };
   });
@@ -55,7 +56,7 @@ function buildMemberFields(
   const roles = (member.roles ?? [])
     .slice(0, MAX_ROLE_COUNT)
     .map((role) =>
-      fitText(context, role.trim(), createSlot(member, 'Role', MAX_NAME_LENGTH, role)),
+      fitText(context, role.trim(), createTarget(member, 'Role', MAX_NAME_LENGTH, role)),
     );
 
   return {
@@ -63,12 +64,12 @@ function buildMemberFields(
     pronouns: fitOptionalText(
       context,
       member.pronouns?.trim(),
-      createSlot(member, 'Pronouns', MAX_PRONOUNS_LENGTH),
+      createTarget(member, 'Pronouns', MAX_PRONOUNS_LENGTH),
     ),
     description: fitOptionalText(
       context,
       member.description,
-      createSlot(member, 'Description', MAX_DESCRIPTION_LENGTH),
+      createTarget(member, 'Description', MAX_DESCRIPTION_LENGTH),
     ),
     roles: [...new Set(roles)],
     emoji: member.emoji ?? null,
@@ -137,21 +138,4 @@ export function* normalizeMembers(context: NormalizerContext): Generator<ImportR
     };
   }
   yield* context.members.listAliases();
-}
-
-/** Returns a blank member for each avatar. The stored member takes only the avatar from it. */
-export function normalizeAvatars(context: NormalizerContext): ImportRecord[] {
-  const { avatars } = context.data;
-  if (avatars === undefined) return [];
-
-  const records = avatars.flatMap(({ reference, asset }): ImportRecord[] => {
-    const id = context.reader.getRecord('MemberAlias', getAliasId(reference))?.memberId;
-    if (id === undefined || context.reader.getRow('Member', id, []) === null) return [];
-    return [
-      { type: 'Member', id, fields: BLANK_FIELDS.Member, asset: locateAsset(context, asset) },
-    ];
-  });
-  if (records.length === 0) throw new ValidationError(REFUSAL_TEXTS.avatarsWithoutProfiles);
-  context.warnings.addWarning('unmatchedAvatar', avatars.length - records.length);
-  return records;
 }

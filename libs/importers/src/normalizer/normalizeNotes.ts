@@ -2,26 +2,20 @@ import { MAX_NOTE_BODY_LENGTH, MAX_TITLE_LENGTH } from '@covey/domain';
 import { joinParagraphs } from '../parsing/collections';
 import type { SourceNote } from '../source/SourceData';
 import { formatOptionalTime, type ImportRecord } from './ImportRecord';
-import { FALLBACK_NAME } from './MemberDirectory';
+import { FALLBACK_NAME } from './MemberResolver';
 import type { NormalizerContext } from './NormalizerContext';
 import { splitText, truncateText } from './splitText';
 
 /** Covey has no description for a system, a group or a channel, so one note holds them all. */
 function listDescriptionNotes({ data, formatName, warnings }: NormalizerContext): SourceNote[] {
-  const rows: {
-    heading: string;
-    name: string | null;
-    emoji?: string | null;
-    description?: string | null;
-  }[] = [
+  const rows = [
     { heading: 'System', ...data.system },
     ...(data.groups ?? []).map((group) => ({ heading: 'Group', ...group })),
     ...(data.channels ?? []).map((channel) => ({ heading: 'Channel', ...channel })),
   ];
-  const sections = rows.flatMap(({ heading, name, emoji, description }) => {
-    if (!description) return [];
-    return `${heading}: ${[emoji, name ?? FALLBACK_NAME].filter(Boolean).join(' ')}\n${description}`;
-  });
+  const sections = rows.flatMap(({ heading, name, description }) =>
+    description ? `${heading}: ${name ?? FALLBACK_NAME}\n${description}` : [],
+  );
   if (sections.length === 0) return [];
 
   warnings.addWarning('description', sections.length);

@@ -10,7 +10,7 @@ import { joinParagraphs } from '../parsing/collections';
 import type { SourcePoll, SourceVote } from '../source/SourceData';
 import { fitName } from './fitText';
 import { formatOptionalTime, type ImportRecord } from './ImportRecord';
-import { FALLBACK_NAME } from './MemberDirectory';
+import { FALLBACK_NAME } from './MemberResolver';
 import type { NormalizerContext } from './NormalizerContext';
 
 function describeVote(context: NormalizerContext, poll: SourcePoll, vote: SourceVote): string {
@@ -54,7 +54,7 @@ function listCountedVotes(context: NormalizerContext, poll: SourcePoll): SourceV
   return countedVotes;
 }
 
-/** Deals an anonymous poll's totals to its number of voters. Returns each voter's option ids. */
+/** Distributes an anonymous poll's totals over its voters. Returns each voter's option ids. */
 function listAnonymousChoices({ options, anonymousVoterCount }: SourcePoll): string[][] {
   const choices = Array.from({ length: anonymousVoterCount ?? 0 }, (): string[] => []);
   const optionIds = options.flatMap(({ id, voteCount }) =>

@@ -1,24 +1,26 @@
 import { BLANK_FIELDS, MAX_NAME_LENGTH, SYSTEM_ID } from '@covey/domain';
 import { fitText } from './fitText';
 import type { ImportRecord } from './ImportRecord';
+import { normalizeAvatars } from './normalizeAvatars';
 import { normalizeChat } from './normalizeChat';
 import { normalizeFronting } from './normalizeFronting';
 import { normalizeGroups } from './normalizeGroups';
-import { normalizeAvatars, normalizeMembers } from './normalizeMembers';
+import { normalizeHabits } from './normalizeHabits';
+import { normalizeMembers } from './normalizeMembers';
 import { normalizeNotes } from './normalizeNotes';
 import { normalizePolls } from './normalizePolls';
 import type { NormalizerContext } from './NormalizerContext';
-import { normalizeHabits, normalizeSleepLogs } from './normalizeRoutines';
+import { normalizeSleepLogs } from './normalizeSleepLogs';
 
 function normalizeSystem(context: NormalizerContext): ImportRecord {
   const { name, memberTerm = null } = context.data.system;
-  const slot = { maxLength: MAX_NAME_LENGTH, label: 'System name', rowId: SYSTEM_ID };
+  const target = { maxLength: MAX_NAME_LENGTH, label: 'System name', rowId: SYSTEM_ID };
   return {
     type: 'System',
     id: SYSTEM_ID,
     fields: {
       ...BLANK_FIELDS.System,
-      name: fitText(context, name?.trim() ?? '', slot),
+      name: fitText(context, name?.trim() ?? '', target),
       memberTerm,
     },
   };

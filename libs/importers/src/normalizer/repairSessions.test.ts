@@ -71,6 +71,13 @@ it('offers to end the open sessions of an old file at its last activity', async 
   expect(importer.describeSessions()).toContain('Ash 9-12');
 });
 
+it('reports a stale session and keeps it open by default', async () => {
+  const report = await importFronts([buildFrontRow('ash', 9)]);
+
+  expect(report.staleFront.memberNames).toEqual(['Ash']);
+  expect(importer.describeSessions()).toEqual(['Ash 9-open']);
+});
+
 it('keeps a stale session whose start is the last activity', async () => {
   await importFronts([buildFrontRow('ash', 9)], { endsStaleSessions: true });
 

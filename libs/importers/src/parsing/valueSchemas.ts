@@ -25,7 +25,7 @@ function readNumber(value: unknown): number | null {
   return Number.isFinite(number) ? number : null;
 }
 
-function readFlag(value: unknown): boolean {
+export function readFlag(value: unknown): boolean {
   return /^(true|1)$/i.test(readText(value) ?? '');
 }
 

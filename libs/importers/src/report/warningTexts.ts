@@ -44,12 +44,16 @@ export const WARNING_TEXTS = {
   orphanMessage: defineRepair('Messages from a missing channel', 'They go to “Imported chat”.'),
   orphanReply: defineRepair('Replies to a missing message', 'They become ordinary messages.'),
   orphanComment: defineRepair('Comments on a missing front', 'They become notes.'),
+  postComment: defineRepair('Comments on posts', 'Each becomes a note.'),
   undatedMessage: defineRepair('Messages without a date', 'They get the file’s latest date.'),
   description: defineRepair(
     'System, group and channel descriptions',
-    'They are kept together in a note.',
+    'They are kept together in one note.',
   ),
-  pollDetails: defineRepair('Polls with a description or comments', 'Those are kept in a note.'),
+  pollDetails: defineRepair(
+    'Polls with a description or comments',
+    'Each gets a note that keeps them.',
+  ),
   pollAsNote: defineRepair('Polls with under 2 or over 10 options', 'They become notes.'),
   repeatedVote: defineRepair('Votes that were changed', 'The last vote counts.'),
   unscheduledReminder: defineRepair(
@@ -78,7 +82,7 @@ export const WARNING_TEXTS = {
   sessionWithoutEnd: defineOmission('Past fronts without an end', 'Covey doesn’t guess the time.'),
   emptySession: defineOmission('Fronts with no length', 'They end the moment they start.'),
   emptyEntry: defineOmission('Empty entries', 'There is nothing in them to keep.'),
-  orphanMembership: defineOmission('Group spots of deleted profiles', 'The groups are kept.'),
+  orphanMembership: defineOmission('Deleted profiles listed in a group', 'The groups are kept.'),
   orphanFieldValue: defineOmission('Values of deleted custom fields', 'Their fields are gone.'),
   unmatchedVote: defineOmission('Votes for a removed option', 'A note about the poll lists them.'),
   duplicateRow: defineOmission('Entries that appear twice', 'The first copy is kept.'),
@@ -88,7 +92,7 @@ export const WARNING_TEXTS = {
   proxyTags: defineOmission('Discord proxy tags', 'Covey doesn’t connect to Discord.'),
   unsupportedData: defineOmission(
     'Things Covey has no place for',
-    'Such as banners, relationships and the other app’s own extras.',
+    'Such as banners, group icons and the other app’s own extras.',
   ),
 } satisfies Record<string, WarningText>;
 

@@ -49,8 +49,8 @@ export class AssetWriter {
 
   async deleteStoredFiles(): Promise<void> {
     for (const attachment of this.attachmentsBySource.values()) {
-      if (attachment !== null)
-        await this.attachments.files.deletePath(this.attachments.getPath(attachment.path));
+      if (attachment === null) continue;
+      await this.attachments.files.deletePath(this.attachments.getPath(attachment.path));
     }
   }
 

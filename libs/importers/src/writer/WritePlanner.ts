@@ -1,25 +1,36 @@
 import type { FieldsOf, RecordType } from '@covey/domain';
-import { DEPENDENT_RECORDS, MAX_PAYLOAD_BYTE_LENGTH, type RecordReader } from '@covey/storage';
+import {
+  DEPENDENT_RECORDS,
+  INCLUDE_DELETED,
+  MAX_PAYLOAD_BYTE_LENGTH,
+  type RecordReader,
+} from '@covey/storage';
 import { strToU8 as encodeUtf8 } from 'fflate';
 import type { ImportRecord } from '../normalizer/ImportRecord';
 import { findMissingValues } from './findMissingValues';
 
-/** Leaves room in a sync payload for the record's metadata. */
+/** Reserves part of a sync payload for the record's metadata. */
 const MAX_FIELDS_BYTE_LENGTH = MAX_PAYLOAD_BYTE_LENGTH - 4096;
-const MAX_BYTES_PER_CODE_UNIT = 3;
 
-/** The types whose stored records a later file can add to. Open front sessions are the other case. */
+/** The types whose stored records any later file can add to. */
 const EXTENSIBLE_TYPES = new Set<RecordType>(['System', 'Member', 'Group', 'Channel']);
+
+/** The types of most of a large file. The normalizer never yields one of their ids twice. */
+const HISTORY_TYPES: RecordType[] = ['FrontSession', 'Message'];
 
 export type PlannedWrite =
   | { action: 'insert' | 'keep' | 'reject' }
   | { action: 'extend'; values: Partial<FieldsOf<RecordType>> };
 
-function isOversized({ fields }: ImportRecord): boolean {
-  const json = JSON.stringify(fields);
+/** Whether the normalizer's text limits alone keep `record` within a sync payload. */
+function isBounded({ type, fields }: ImportRecord): boolean {
+  if (type === 'Message') return fields.attachment === null && fields.reactions.length === 0;
+  return type === 'FrontSession';
+}
+
+function isOversized(record: ImportRecord): boolean {
   return (
-    json.length * MAX_BYTES_PER_CODE_UNIT > MAX_FIELDS_BYTE_LENGTH &&
-    encodeUtf8(json).length > MAX_FIELDS_BYTE_LENGTH
+    !isBounded(record) && encodeUtf8(JSON.stringify(record.fields)).length > MAX_FIELDS_BYTE_LENGTH
   );
 }
 
@@ -30,7 +41,13 @@ export class WritePlanner {
     { parentColumn: string; ids: Set<unknown> }
   >();
 
+  /** A first import skips one database lookup for each record of these types. */
+  private readonly emptyTypes: RecordType[];
+
   constructor(private readonly reader: RecordReader) {
+    this.emptyTypes = HISTORY_TYPES.filter(
+      (type) => reader.countRecords(type, INCLUDE_DELETED) === 0,
+    );
     for (const [parentType, { type, parentColumn }] of Object.entries(DEPENDENT_RECORDS)) {
       const rows = reader.findRows(parentType as RecordType, {
         where: { deleted: true },
@@ -41,7 +58,7 @@ export class WritePlanner {
   }
 
   planWrite(record: ImportRecord): PlannedWrite {
-    if (this.reader.getRow(record.type, record.id, []) === null) {
+    if (!this.isStored(record)) {
       if (this.hasDeletedParent(record)) return { action: 'keep' };
       return { action: isOversized(record) ? 'reject' : 'insert' };
     }
@@ -50,12 +67,17 @@ export class WritePlanner {
     return Object.keys(values).length === 0 ? { action: 'keep' } : { action: 'extend', values };
   }
 
+  private isStored({ type, id }: ImportRecord): boolean {
+    return !this.emptyTypes.includes(type) && this.reader.getRow(type, id, []) !== null;
+  }
+
   private hasDeletedParent({ type, fields }: ImportRecord): boolean {
     const parents = this.deletedParentsByType.get(type);
     return parents?.ids.has(Reflect.get(fields, parents.parentColumn)) ?? false;
   }
 
-  private isExtensible({ type, id, isTombstone }: ImportRecord): boolean {
+  private isExtensible({ type, id, asset, isTombstone }: ImportRecord): boolean {
+    if (type === 'Message') return Boolean(asset);
     if (type === 'FrontSession') return this.reader.getRow(type, id, ['isOpen'])?.isOpen ?? false;
     return EXTENSIBLE_TYPES.has(type) && !isTombstone;
   }

@@ -5,6 +5,7 @@ import {
   getSystem,
   mergePulledRecord,
   renameSystem,
+  TaskCancelledError,
 } from '@covey/storage';
 import {
   buildChatCollections,
@@ -14,7 +15,6 @@ import {
   PNG_BYTES,
 } from '@covey/test/importers/exportFixtures';
 import { TestImporter } from '@covey/test/importers/TestImporter';
-import { TaskCancelledError } from '../TaskControl';
 import { applyImport } from './applyImport';
 
 let importer;

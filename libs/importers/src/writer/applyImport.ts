@@ -5,11 +5,17 @@ import {
   EPOCH_TIMESTAMP,
   type RecordType,
 } from '@covey/domain';
-import { reconcileOpenSessions, type AttachmentStore, type RecordStore } from '@covey/storage';
+import {
+  reconcileOpenSessions,
+  throwIfCancelled,
+  WRITE_BATCH_SIZE,
+  type AttachmentStore,
+  type RecordStore,
+  type TaskControl,
+} from '@covey/storage';
 import { formatOptionalTime, formatTime, type ImportRecord } from '../normalizer/ImportRecord';
 import { NormalizerContext } from '../normalizer/NormalizerContext';
-import type { ImportReport } from '../report/ImportTally';
-import { throwIfCancelled, type TaskControl } from '../TaskControl';
+import type { ImportReport } from '../report/ReportBuilder';
 import { AssetWriter, type ImageEncoder } from './AssetWriter';
 import { ASSET_STEP_COUNT, type ImportPreview } from './previewImport';
 import { processRecords } from './processRecords';
@@ -57,7 +63,7 @@ export async function applyImport(
   const assetWriter = new AssetWriter(source.archive, attachments, images);
   const now = store.getNow().getTime();
   let completedStepCount = 0;
-  const reportProgress = (): void => {
+  const reportCompletedSteps = (): void => {
     control.onProgress?.(Math.min(1, completedStepCount / stepCount));
     throwIfCancelled(control);
   };
@@ -66,23 +72,25 @@ export async function applyImport(
     return await store.runBulkTransaction(async (runBatch) => {
       const report = await processRecords(new NormalizerContext(source, choices, store, now), {
         storeAsset: (asset, upcomingAssets) => {
-          reportProgress();
+          reportCompletedSteps();
           completedStepCount += ASSET_STEP_COUNT;
           return assetWriter.storeAsset(asset, upcomingAssets);
         },
         saveRecord: (record, write) => {
           completedStepCount += 1;
           if (write.action === 'insert') insertRecord(store, record, now);
-          if (write.action === 'extend')
+          if (write.action === 'extend') {
             store.updateRecordAutomatically<RecordType>(record.type, record.id, write.values);
+          }
         },
+        batchSize: WRITE_BATCH_SIZE,
         runBatch: (writeBatch) => {
-          reportProgress();
+          reportCompletedSteps();
           return runBatch(writeBatch);
         },
       });
       await runBatch(() => reconcileOpenSessions(store));
-      reportProgress();
+      reportCompletedSteps();
       return report;
     });
   } catch (error) {

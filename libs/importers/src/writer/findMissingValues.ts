@@ -10,12 +10,14 @@ import {
   type Register,
 } from '@covey/domain';
 import isEqual from 'fast-deep-equal';
+import { MISSING_ATTACHMENT_TEXT } from '../normalizer/normalizeChat';
 
 const IMPORT_MILLISECONDS = parseHlc(createImportHlc('')).milliseconds;
 
-/** Whether a field holds a built-in default, or a null that no user wrote. */
+/** Whether a field holds a built-in default, or a null or placeholder that no user wrote. */
 function isUnset({ value, hlc }: Register): boolean {
-  return hlc === ZERO_HLC || (value === null && parseHlc(hlc).milliseconds <= IMPORT_MILLISECONDS);
+  const isBlank = value === null || value === MISSING_ATTACHMENT_TEXT;
+  return hlc === ZERO_HLC || (isBlank && parseHlc(hlc).milliseconds <= IMPORT_MILLISECONDS);
 }
 
 /**

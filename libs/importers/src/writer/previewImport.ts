@@ -1,12 +1,18 @@
-import { yieldToEventLoop, type RecordStore } from '@covey/storage';
+import {
+  throwIfCancelled,
+  yieldToEventLoop,
+  type RecordStore,
+  type TaskControl,
+} from '@covey/storage';
 import { NormalizerContext, type ImportChoices } from '../normalizer/NormalizerContext';
-import type { ImportReport } from '../report/ImportTally';
+import type { ImportReport } from '../report/ReportBuilder';
 import type { ImportSource } from '../source/ImportSource';
-import { throwIfCancelled, type TaskControl } from '../TaskControl';
 import { PLACEHOLDER_ATTACHMENT, processRecords } from './processRecords';
 
 /** In the progress, storing a record is one step and storing an asset is this many. */
 export const ASSET_STEP_COUNT = 100;
+
+const PREVIEW_BATCH_SIZE = 1000;
 
 export interface ImportPreview {
   source: ImportSource;
@@ -32,6 +38,7 @@ export async function previewImport(
     saveRecord: () => {
       stepCount += 1;
     },
+    batchSize: PREVIEW_BATCH_SIZE,
     runBatch: async (planBatch) => {
       await yieldToEventLoop();
       throwIfCancelled(control);

@@ -3,13 +3,11 @@ import type { ImportAsset, ImportRecord } from '../normalizer/ImportRecord';
 import type { NormalizerContext } from '../normalizer/NormalizerContext';
 import { normalizeSource } from '../normalizer/normalizeSource';
 import { iterateBatches } from '../parsing/collections';
-import { ImportTally, type ImportReport } from '../report/ImportTally';
+import { ReportBuilder, type ImportReport } from '../report/ReportBuilder';
 import { attachFile, type FileAttachment } from './attachFile';
 import { WritePlanner, type PlannedWrite } from './WritePlanner';
 
-const BATCH_SIZE = 250;
-
-/** Takes the place of a file that is not stored yet. */
+/** Represents a file that is not stored yet. */
 export const PLACEHOLDER_ATTACHMENT: FileAttachment = {
   kind: 'image',
   path: '',
@@ -17,20 +15,22 @@ export const PLACEHOLDER_ATTACHMENT: FileAttachment = {
 };
 
 /** The effects of an import. A preview passes ones that store nothing. */
-export interface ImportEffects {
+interface ImportEffects {
   storeAsset: (asset: ImportAsset, upcomingAssets: ImportAsset[]) => Promise<FileAttachment | null>;
   saveRecord: (record: ImportRecord, write: PlannedWrite) => void;
+  /** The number of records in each call of `runBatch`. */
+  batchSize: number;
   runBatch: BatchRunner;
 }
 
-/** Returns the assets of new records, and the avatars of stored members who never had one. */
+/** Returns the assets of new records, and of stored records that never had one. */
 function listNeededAssets(planner: WritePlanner, records: ImportRecord[]): ImportAsset[] {
   return records.flatMap((record) => {
     if (!record.asset) return [];
     const write = planner.planWrite(attachFile(record, PLACEHOLDER_ATTACHMENT));
-    const isNeeded =
-      write.action === 'insert' || (write.action === 'extend' && 'avatarPath' in write.values);
-    return isNeeded ? record.asset : [];
+    const isFileAdded =
+      write.action === 'extend' && ('avatarPath' in write.values || 'attachment' in write.values);
+    return write.action === 'insert' || isFileAdded ? record.asset : [];
   });
 }
 
@@ -40,27 +40,29 @@ export async function processRecords(
   effects: ImportEffects,
 ): Promise<ImportReport> {
   const planner = new WritePlanner(context.reader);
-  const tally = new ImportTally(context);
+  const reportBuilder = new ReportBuilder(context);
 
-  for (const records of iterateBatches(normalizeSource(context), BATCH_SIZE)) {
+  for (const records of iterateBatches(normalizeSource(context), effects.batchSize)) {
     const assets = listNeededAssets(planner, records);
     const attachments = new Map<ImportAsset, FileAttachment | null>();
     for (const [index, asset] of assets.entries()) {
       const attachment = await effects.storeAsset(asset, assets.slice(index + 1));
       attachments.set(asset, attachment);
       if (attachment === null) context.warnings.addWarning('unreadableAsset');
-      else tally.countAddition('Attachment');
+      else reportBuilder.countAddition('Attachment');
     }
 
     await effects.runBatch(() => {
-      for (const bareRecord of records) {
-        const { asset } = bareRecord;
-        const record = asset ? attachFile(bareRecord, attachments.get(asset) ?? null) : bareRecord;
+      for (const normalizedRecord of records) {
+        const { asset } = normalizedRecord;
+        const attachment = asset ? attachments.get(asset) : undefined;
+        const record =
+          attachment === undefined ? normalizedRecord : attachFile(normalizedRecord, attachment);
         const write = planner.planWrite(record);
         effects.saveRecord(record, write);
-        tally.countWrite(record, write);
+        reportBuilder.countWrite(record, write);
       }
     });
   }
-  return tally.buildReport();
+  return reportBuilder.buildReport();
 }

@@ -18,6 +18,7 @@ export * from './session/usePagedQuery';
 export * from './settings/DeviceSettingsStore';
 export * from './settings/useDeviceSetting';
 export * from './text/countText';
+export * from './text/listRecordCounts';
 export * from './time/ClockProvider';
 export * from './time/createDateFormatter';
 export * from './time/durationText';

@@ -1,4 +1,5 @@
 export { duration, font, radius, shadow, size, spacing, typography } from '@covey/design-tokens';
+export * from './device/useFinalSetupStep';
 export * from './markdown';
 export { useCloseSheet, useOpenSheet } from './sheets/sheetContexts';
 export { SnackbarProvider, useShowSnackbar } from './feedback/SnackbarProvider';
@@ -55,6 +56,7 @@ export * from './primitives/IconTile';
 export * from './primitives/Image';
 export * from './primitives/Logo';
 export * from './primitives/Stack';
+export * from './primitives/SummaryRow';
 export * from './primitives/Text';
 export * from './primitives/Touchable';
 export * from './screen/BackButton';

@@ -1,5 +1,5 @@
 import { getFixtureTimestamp, PNG_BASE64 } from '@covey/test/importers/exportFixtures';
-import { TestImporter } from '@covey/test/importers/TestImporter';
+import { getWarningCounts, TestImporter } from '@covey/test/importers/TestImporter';
 
 let importer;
 
@@ -114,6 +114,15 @@ it.each([
   expect(importer.listRecords('Note')).toMatchObject([
     { kind: 'journal', authorMemberId: importer.getMember('Ash').id, body: expectedBody },
   ]);
+});
+
+it('counts the note that preserves a comment on a post', async () => {
+  const report = await importTables({
+    journalPosts: [{ uuid: 'post', title: 'Monday', comments: [{ comment: 'Same here' }] }],
+  });
+
+  expect(report.addedCounts.Note).toBe(2);
+  expect(getWarningCounts(report)).toEqual({ postComment: 1 });
 });
 
 it('imports notes and reminders', async () => {

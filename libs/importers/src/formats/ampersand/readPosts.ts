@@ -59,6 +59,7 @@ function convertPost(row: PostRow, kind: NoteKind, warnings: WarningCounter): So
     body: text,
     memberId: authorId,
   }));
+  warnings.addWarning('postComment', comments.length);
   return [post, ...comments];
 }
 

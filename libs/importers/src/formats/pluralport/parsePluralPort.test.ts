@@ -114,6 +114,17 @@ it('uses events when there are no periods', async () => {
   expect(importer.describeSessions()).toEqual(['Ash 15-open']);
 });
 
+it('attaches the note of an event to the session that it starts', async () => {
+  const assignments = [{ member_id: 'ash' }, { member_id: 'bo' }];
+
+  await importCollections({
+    front_events: [EVENT, { at: getFixtureTimestamp(16), assignments, note: 'Bo joined' }],
+  });
+
+  const [, secondSession] = importer.listRecords('FrontSession');
+  expect(importer.listRecords('FrontComment')).toMatchObject([{ sessionId: secondSession.id }]);
+});
+
 it('attaches a comment without a period to the session at its time', async () => {
   const report = await importCollections({
     front_periods: [PERIOD],
@@ -179,6 +190,25 @@ describe('assets', () => {
       { attachment: { kind: 'image' } },
       { attachment: { kind: 'voice', durationSec: 1.5 } },
     ]);
+  });
+
+  it('adds an attachment that an earlier import of the message lacked', async () => {
+    await importMessageAssets([{ id: 'asset', bundle_path: 'absent.png' }]);
+
+    await importMessageAssets([{ id: 'asset', bundle_path: 'media/a.png' }]);
+
+    expect(importer.listRecords('Message')).toMatchObject([
+      { text: null, attachment: { kind: 'image' } },
+    ]);
+  });
+
+  it.each([
+    ['stored', { bundle_path: 'media/a.png' }],
+    ['unreadable', { data_base64: 'AAAA' }],
+  ])('changes nothing in a repeated import of a %s attachment', async (_, asset) => {
+    await importMessageAssets([{ id: 'asset', ...asset }]);
+
+    expect((await importMessageAssets([{ id: 'asset', ...asset }])).hasChanges).toBe(false);
   });
 
   it('keeps a message whose only content is a remote image', async () => {

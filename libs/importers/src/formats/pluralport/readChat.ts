@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { groupItems } from '../../parsing/collections';
 import { readObject, type JsonObject } from '../../parsing/jsonValues';
-import { iterateValidRows, readRows } from '../../parsing/readRows';
+import { readRows } from '../../parsing/readRows';
+import { StreamedCollection } from '../../parsing/StreamedCollection';
 import { optionalText, optionalTime, requiredText, textList } from '../../parsing/valueSchemas';
 import type { WarningCounter } from '../../report/WarningCounter';
 import { COVEY_APP_ID } from '../../source/appIds';
-import type { SourceData } from '../../source/SourceData';
+import type { SourceData, SourceMessage } from '../../source/SourceData';
 import type { AssetLookup } from './readAssets';
 import { createExtensionSchema, recordSchema } from './sharedSchemas';
 
@@ -32,6 +33,23 @@ const reactionSchema = z.object({
   value: requiredText,
 });
 
+export const CONVERSATION_MESSAGES = new StreamedCollection(
+  'chat.messages',
+  messageSchema,
+  (row): SourceMessage & { assetIds?: string[] } => ({
+    id: row.id,
+    channelId: row.conversation_id,
+    authorId: row.author_member_id,
+    text: row.body,
+    time: row.created_at,
+    editedAt: row.edited_at,
+    replyToId: row.reply_to_message_id,
+    gifUrl: row.extensions.gif_url,
+    // An empty array in each message would add a fifth to the memory of a long history.
+    assetIds: row.attachment_asset_ids.length > 0 ? row.attachment_asset_ids : undefined,
+  }),
+);
+
 export function readChat(
   file: JsonObject,
   getAsset: AssetLookup,
@@ -43,6 +61,16 @@ export function readChat(
   const attachmentsByMessageId = groupItems(attachments, (row) => row.message_id);
   const reactionsByMessageId = groupItems(reactions, (row) => row.message_id);
 
+  const messages = CONVERSATION_MESSAGES.readRows(chat.messages, warnings);
+  for (const message of messages) {
+    const linkedIds = attachmentsByMessageId.get(message.id)?.map((link) => link.asset_id) ?? [];
+    const assetIds = [...(message.assetIds ?? []), ...linkedIds];
+    if (assetIds.length > 0) message.assets = [...new Set(assetIds)].map(getAsset);
+    const reactionRows = reactionsByMessageId.get(message.id);
+    if (reactionRows === undefined) continue;
+    message.reactions = reactionRows.map((row) => ({ memberId: row.member_id, emoji: row.value }));
+  }
+
   return {
     channels: readRows(chat.conversations, conversationSchema, warnings).map((row) => ({
       id: row.id,
@@ -51,22 +79,6 @@ export function readChat(
       memberIds: row.participant_member_ids,
       time: row.created_at,
     })),
-    messages: Array.from(iterateValidRows(chat.messages, messageSchema, warnings), (row) => {
-      const linkedAssetIds = attachmentsByMessageId.get(row.id)?.map((link) => link.asset_id) ?? [];
-      return {
-        id: row.id,
-        channelId: row.conversation_id,
-        authorId: row.author_member_id,
-        text: row.body,
-        time: row.created_at,
-        editedAt: row.edited_at,
-        replyToId: row.reply_to_message_id,
-        assets: [...new Set([...row.attachment_asset_ids, ...linkedAssetIds])].map(getAsset),
-        gifUrl: row.extensions.gif_url,
-        reactions: reactionsByMessageId
-          .get(row.id)
-          ?.map((link) => ({ memberId: link.member_id, emoji: link.value })),
-      };
-    }),
+    messages,
   };
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { joinParagraphs } from '../../parsing/collections';
+import { groupItems, joinParagraphs } from '../../parsing/collections';
 import { convertSwitches } from '../../parsing/convertSwitches';
 import type { JsonObject } from '../../parsing/jsonValues';
-import { iterateValidRows, readRows } from '../../parsing/readRows';
+import { readRows } from '../../parsing/readRows';
+import { StreamedCollection } from '../../parsing/StreamedCollection';
 import {
   optionalText,
   optionalTime,
@@ -63,6 +64,8 @@ function convertPeriod(
     }));
 }
 
+export const FRONT_PERIODS = new StreamedCollection('front_periods', periodSchema, convertPeriod);
+
 function findSessionIdAt(sessions: SourceSession[], time: number | null): string | null {
   if (time === null) return null;
   const session = sessions.find(
@@ -75,10 +78,7 @@ export function readFronting(
   file: JsonObject,
   warnings: WarningCounter,
 ): Pick<SourceData, 'sessions' | 'comments'> {
-  const periodSessions = Array.from(
-    iterateValidRows(file.front_periods, periodSchema, warnings),
-    (row) => convertPeriod(row, warnings),
-  ).flat();
+  const periodSessions = FRONT_PERIODS.readRows(file.front_periods, warnings).flat();
   // A file with both describes the same history twice.
   const events =
     periodSessions.length > 0 ? [] : readRows(file.front_events, eventSchema, warnings);
@@ -86,13 +86,15 @@ export function readFronting(
     time: row.at,
     memberIds: readRows(row.assignments, assignmentSchema, warnings).map((link) => link.member_id),
   }));
-  const sessions = [...periodSessions, ...convertSwitches(switches, warnings)];
+  const eventSessions = convertSwitches(switches, warnings);
+  const eventSessionsByStart = groupItems(eventSessions, ({ start }) => start);
+  const sessions = [...periodSessions, ...eventSessions];
 
   const eventNotes = events
     .filter(({ note }) => note !== null)
     .map(({ at, note }): SourceComment => ({
       id: JSON.stringify([at, note]),
-      sessionId: findSessionIdAt(sessions, at),
+      sessionId: eventSessionsByStart.get(at)?.[0]?.id ?? findSessionIdAt(sessions, at),
       text: note,
       time: at,
     }));

@@ -75,6 +75,18 @@ it('reads labels as keys and ignores null values', async () => {
   expect(importer.getFieldValues('Ash')).toEqual({ Drink: 'Tea' });
 });
 
+it('does not read a long label as the id of a deleted definition', async () => {
+  await importInfo({ relationship_to_the_body: 'Host' });
+
+  expect(importer.getFieldValues('Ash')).toEqual({ relationship_to_the_body: 'Host' });
+});
+
+it('replaces a mention in a value', async () => {
+  await importInfo({ Friend: '<###@ash###>' });
+
+  expect(importer.getFieldValues('Ash')).toEqual({ Friend: '@Ash' });
+});
+
 it('counts the value of a deleted definition', async () => {
   const report = await importInfo({ '0123456789abcdef01234567': 'Tea' });
 

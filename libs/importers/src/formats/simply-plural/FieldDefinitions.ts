@@ -18,7 +18,7 @@ const DATE_PRECISIONS_BY_TYPE: Record<number, DatePrecision> = {
   7: 'monthDay',
 };
 
-const GENERATED_ID_PATTERN = /^[\w-]{20,}$/;
+const GENERATED_ID_PATTERN = /^(?=.*\d)[\w-]{20,}$/;
 
 const definitionSchema = z.object({
   _id: requiredText,
@@ -44,7 +44,7 @@ export class FieldDefinitions {
     legacyFields: unknown,
     private readonly warnings: WarningCounter,
   ) {
-    // A migrated file holds the same definitions in both places.
+    // A migrated file holds the same definitions in both collections.
     const rows = listRows(customFields).length > 0 ? customFields : legacyFields;
     this.definitions = readRows(rows, definitionSchema, warnings).sort(compareOrder);
   }

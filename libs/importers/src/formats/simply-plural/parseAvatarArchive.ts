@@ -1,7 +1,7 @@
 import { SIMPLY_PLURAL_APP_ID } from '../../source/appIds';
 import type { SourceData } from '../../source/SourceData';
 
-const AVATAR_PATH_PATTERN = /^([\w-]+)\.png$/;
+const AVATAR_PATH_PATTERN = /(?:^|\/)([\w-]+)\.png$/;
 
 /** Reads the entry paths of an avatar ZIP, or returns null if it has no `<member id>.png`. */
 export function parseAvatarArchive(entryPaths: string[]): SourceData | null {

@@ -72,6 +72,14 @@ describe('profiles', () => {
     expect(report.warnings).toEqual([]);
   });
 
+  it('counts a group’s emoji as omitted', async () => {
+    const report = await importCollections({
+      groups: [{ _id: 'crew', name: 'Crew', emoji: '⚓' }],
+    });
+
+    expect(getWarningCounts(report)).toEqual({ unsupportedData: 1 });
+  });
+
   it('stores no account data', async () => {
     const report = await importCollections({
       users: [
@@ -158,12 +166,12 @@ describe('notes', () => {
 describe('avatars', () => {
   const avatarZip = buildZip({ 'ash.png': PNG_BYTES });
 
-  it('imports the ZIP together with the export', async () => {
+  it.each(['ash.png', 'Avatars/ash.png'])('imports %s together with the export', async (path) => {
     const { source, choices } = await importer.previewFile(buildSimplyPluralExport());
     const fullSource = await addAvatarArchive(
       source,
       importer.files,
-      await importer.writeFile(avatarZip),
+      await importer.writeFile(buildZip({ [path]: PNG_BYTES })),
     );
 
     await applyImport(await previewImport(importer.store, fullSource, choices), importer);
@@ -184,6 +192,16 @@ describe('avatars', () => {
       pronouns: 'she/her',
       avatarPath: expect.stringMatching(/\.jpg$/),
     });
+  });
+
+  it('accepts a ZIP that was unpacked and compressed again with its directory', async () => {
+    await importCollections();
+
+    const report = await importer.importFile(
+      buildZip({ '__MACOSX/Avatars/._ash.png': 'metadata', 'Avatars/ash.png': PNG_BYTES }),
+    );
+
+    expect(report).toMatchObject({ addedCounts: { Attachment: 1 }, warnings: [] });
   });
 
   it('accepts JPEG bytes under a .png name', async () => {

@@ -8,7 +8,8 @@ import {
   readObject,
   type JsonObject,
 } from '../../parsing/jsonValues';
-import { iterateValidRows, readRows } from '../../parsing/readRows';
+import { readRows } from '../../parsing/readRows';
+import { StreamedCollection } from '../../parsing/StreamedCollection';
 import { optionalText, optionalTime, readText, requiredText } from '../../parsing/valueSchemas';
 import type { WarningCounter } from '../../report/WarningCounter';
 import type { SourceData, SourceMessage } from '../../source/SourceData';
@@ -43,6 +44,8 @@ function convertMessage(row: z.output<typeof messageSchema>): SourceMessage {
   };
 }
 
+export const CHAT_MESSAGES = new StreamedCollection('chatMessages', messageSchema, convertMessage);
+
 function isBase64(text: string): boolean {
   return text.length % 4 === 0 && BASE64_PATTERN.test(text);
 }
@@ -74,7 +77,7 @@ export function readChat(
   warnings: WarningCounter,
 ): Pick<SourceData, 'channels' | 'messages'> {
   const rows = [...listRows(file.chatMessages), ...listChannelKeyedRows(file)];
-  const messages = Array.from(iterateValidRows(rows, messageSchema, warnings), convertMessage);
+  const messages = CHAT_MESSAGES.readRows(rows, warnings);
   if (!isChatEncrypted(file, messages)) {
     for (const message of messages) message.isEncrypted = false;
   }

@@ -3,7 +3,7 @@ import {
   buildSimplyPluralExport,
   getFixtureTime,
 } from '@covey/test/importers/exportFixtures';
-import { TestImporter } from '@covey/test/importers/TestImporter';
+import { getWarningCounts, TestImporter } from '@covey/test/importers/TestImporter';
 
 let importer;
 
@@ -20,12 +20,46 @@ it('keeps a live row open despite its endTime', async () => {
   expect(importer.describeSessions()).toEqual(['Ash 9-open']);
 });
 
+it('reads an id-keyed history', async () => {
+  await importCollections({
+    frontHistory: { 7: { ...buildFrontRow('ash', 9, 10), _id: undefined } },
+  });
+
+  expect(importer.describeSessions()).toEqual(['Ash 9-10']);
+});
+
+it('counts unreadable rows and imports the others', async () => {
+  const report = await importCollections({
+    frontHistory: [null, [], buildFrontRow(null, 1, 2), buildFrontRow('ash', 9, 10)],
+  });
+
+  expect(importer.describeSessions()).toEqual(['Ash 9-10']);
+  expect(getWarningCounts(report)).toEqual({ unreadableRow: 3 });
+});
+
 it('turns the custom status into the note', async () => {
   await importCollections({
     frontHistory: [{ ...buildFrontRow('ash', 9, 10), customStatus: 'At work' }],
   });
 
   expect(importer.listRecords('FrontSession')[0].note).toBe('At work');
+});
+
+it('replaces a mention in the custom status', async () => {
+  await importCollections({
+    frontHistory: [{ ...buildFrontRow('ash', 9, 10), customStatus: 'Near <###@bo###>' }],
+  });
+
+  expect(importer.listRecords('FrontSession')[0].note).toBe('Near @Bo');
+});
+
+it('resolves the member of a custom row to a custom front', async () => {
+  await importCollections({
+    frontStatuses: [{ _id: 'asleep', name: 'Asleep' }],
+    frontHistory: [{ ...buildFrontRow('asleep', 1, 8), custom: true }],
+  });
+
+  expect(importer.describeSessions()).toEqual(['Asleep 1-8']);
 });
 
 it('imports a migrated comment once', async () => {

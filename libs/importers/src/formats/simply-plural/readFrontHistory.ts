@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { listRows, readObject, type JsonObject } from '../../parsing/jsonValues';
-import { iterateValidRows, readRows } from '../../parsing/readRows';
+import type { JsonObject } from '../../parsing/jsonValues';
+import { readRows } from '../../parsing/readRows';
+import { StreamedCollection } from '../../parsing/StreamedCollection';
 import {
-  optionalFlag,
   optionalText,
   optionalTime,
-  readText,
+  rawValue,
+  readFlag,
   requiredText,
 } from '../../parsing/valueSchemas';
 import type { WarningCounter } from '../../report/WarningCounter';
@@ -13,11 +14,12 @@ import type { SourceComment, SourceData, SourceSession } from '../../source/Sour
 
 const historySchema = z.object({
   _id: requiredText,
-  member: requiredText,
-  live: optionalFlag,
+  member: optionalText,
+  live: rawValue,
   startTime: optionalTime,
   endTime: optionalTime,
   customStatus: optionalText,
+  comments: rawValue,
 });
 
 const legacyFronterSchema = z
@@ -37,26 +39,40 @@ const commentSchema = z.object({
   time: optionalTime,
 });
 
-function convertHistoryRow(row: z.output<typeof historySchema>): SourceSession {
-  return {
+interface HistoryRow extends Omit<SourceSession, 'memberId'> {
+  memberId: string | null;
+  hasLiveKey: boolean;
+  legacyComments: unknown;
+}
+
+export const FRONT_HISTORY = new StreamedCollection(
+  'frontHistory',
+  historySchema,
+  (row): HistoryRow => ({
     id: row._id,
     memberId: row.member,
     start: row.startTime,
     end: row.endTime,
-    isOpen: row.live,
+    isOpen: readFlag(row.live),
     note: row.customStatus,
-  };
+    hasLiveKey: row.live !== undefined,
+    legacyComments: row.comments,
+  }),
+);
+
+function hasMember(row: HistoryRow): row is HistoryRow & SourceSession {
+  return row.memberId !== null;
 }
 
-function readComments(file: JsonObject, warnings: WarningCounter): SourceComment[] {
-  const legacyRows = listRows(file.frontHistory)
-    .map(readObject)
-    .filter(({ comments }) => comments !== undefined)
-    .flatMap(({ _id, comments }) =>
-      readRows(comments, commentSchema, warnings).map((row) => ({
-        ...row,
-        documentId: readText(_id),
-      })),
+function readComments(
+  file: JsonObject,
+  history: HistoryRow[],
+  warnings: WarningCounter,
+): SourceComment[] {
+  const legacyRows = history
+    .filter(({ legacyComments }) => legacyComments !== undefined)
+    .flatMap(({ id, legacyComments }) =>
+      readRows(legacyComments, commentSchema, warnings).map((row) => ({ ...row, documentId: id })),
     );
   const rows = readRows(file.comments, commentSchema, warnings).map((row) =>
     row.collection === 'frontHistory' ? row : { ...row, documentId: null },
@@ -75,16 +91,15 @@ export function readFrontHistory(
   file: JsonObject,
   warnings: WarningCounter,
 ): Pick<SourceData, 'sessions' | 'comments'> {
-  // The migration that added `live` left the outdated `fronters` collection in place.
-  const isMigrated = listRows(file.frontHistory).some((row) => 'live' in readObject(row));
+  const history = FRONT_HISTORY.readRows(file.frontHistory, warnings);
+  const sessions = history.filter(hasMember);
+  warnings.addWarning('unreadableRow', history.length - sessions.length);
+  // The migration that added `live` did not delete the outdated `fronters` collection.
+  const legacySessions = history.some(({ hasLiveKey }) => hasLiveKey)
+    ? []
+    : readRows(file.fronters, legacyFronterSchema, warnings);
   return {
-    sessions: [
-      ...Array.from(
-        iterateValidRows(file.frontHistory, historySchema, warnings),
-        convertHistoryRow,
-      ),
-      ...(isMigrated ? [] : readRows(file.fronters, legacyFronterSchema, warnings)),
-    ],
-    comments: readComments(file, warnings),
+    sessions: [...sessions, ...legacySessions],
+    comments: readComments(file, history, warnings),
   };
 }

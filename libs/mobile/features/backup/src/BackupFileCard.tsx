@@ -1,3 +1,4 @@
+import { BACKUP_FILE_EXTENSION } from '@covey/backup';
 import { formatNumber } from '@covey/mobile/core';
 import { accentColors, Card, IconTile, Row, Stack, Text } from '@covey/mobile/ui';
 import FileLock from 'lucide-react-native/icons/file-lock';
@@ -20,8 +21,8 @@ export function BackupFileCard({ fileName, byteLength }: BackupFileCardProps): R
       <Row gap="md">
         <IconTile icon={FileLock} color={accentColors.sky} />
         <Stack isFlexible>
-          <Text variant="bodySmall" weight="medium" numberOfLines={1}>
-            {fileName}
+          <Text variant="bodySmall" weight="medium" numberOfLines={2}>
+            {fileName.replace(BACKUP_FILE_EXTENSION, '')}
           </Text>
           <Text variant="caption" tone="textSecondary">
             {formatFileSize(byteLength)} · Encrypted

@@ -14,6 +14,7 @@ import {
   Screen,
   useAction,
   useConfirmation,
+  useFileSharing,
   useGoBack,
 } from '@covey/mobile/ui';
 import { usePreventRemove } from '@react-navigation/native';
@@ -44,21 +45,17 @@ const LEAVE_CONFIRMATION = {
   isDestructive: true,
 };
 
-const ATTACHMENT_NOUN = {
-  singular: 'picture or voice message',
-  plural: 'pictures or voice messages',
-};
-
 export function SaveBackupStep({ backup }: { backup: CreatedBackup }): React.JSX.Element {
   const navigation = useAppNavigation();
   const goBack = useGoBack();
   const requestConfirmation = useConfirmation();
-  const { sharing, haptics } = useDeviceServices();
+  const shareFile = useFileSharing();
+  const { haptics } = useDeviceServices();
   const [lastBackupAt, setLastBackupAt] = useDeviceSetting('lastBackupAt');
   const isSaved = lastBackupAt === backup.createdAt;
 
   const [shareBackup] = useAction(async () => {
-    if (!(await sharing.shareFile(backup.path, BACKUP_MIME_TYPE))) return;
+    if (!(await shareFile(backup.path, BACKUP_MIME_TYPE))) return;
     setLastBackupAt(backup.createdAt);
     haptics.playFeedback('success');
   }, 'Couldn’t save the backup. Please try again.');
@@ -94,7 +91,7 @@ export function SaveBackupStep({ backup }: { backup: CreatedBackup }): React.JSX
           <View style={styles.notice}>
             <Notice
               kind="warning"
-              message={`This backup leaves out ${formatCount(backup.missingAttachmentCount, ATTACHMENT_NOUN)} that this phone doesn’t have. If you use sync, let it finish and back up again.`}
+              message={`This backup leaves out ${formatCount(backup.missingAttachmentCount, 'media file')} that this phone doesn’t have. If you use sync, let it finish and back up again.`}
             />
           </View>
         )}

@@ -41,7 +41,7 @@ export function BackupScreen(): React.JSX.Element {
             onPress={() => navigation.navigate('RestoreBackup')}
           />
           <ListRow
-            title="Export for another app"
+            title="Export to another app"
             subtitle="A PluralPort file, not encrypted"
             icon={FileOutput}
             hasChevron

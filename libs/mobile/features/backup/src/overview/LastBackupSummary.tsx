@@ -1,9 +1,8 @@
 import { isWithinReminderInterval } from '@covey/backup';
 import { formatTimeAgo, useDateFormatter, useDeviceSetting, useNow } from '@covey/mobile/core';
-import { accentColors } from '@covey/mobile/ui';
+import { accentColors, SummaryRow } from '@covey/mobile/ui';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { SummaryRow } from '../SummaryRow';
 
 export function LastBackupSummary(): React.JSX.Element {
   const now = useNow();

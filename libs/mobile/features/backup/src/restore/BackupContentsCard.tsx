@@ -1,14 +1,13 @@
 import type { BackupPreview } from '@covey/backup';
 import { useDateFormatter, useMemberTerm } from '@covey/mobile/core';
-import { accentColors, Card, CountGrid, Text } from '@covey/mobile/ui';
+import { accentColors, Card, CountGrid, SummaryRow, Text } from '@covey/mobile/ui';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { SummaryRow } from '../SummaryRow';
-import { listCategoryCounts } from './recordCategories';
+import { listBackupCounts } from './listBackupCounts';
 
 export function BackupContentsCard({ preview }: { preview: BackupPreview }): React.JSX.Element {
   const memberTerm = useMemberTerm();
   const { formatDate, formatTime } = useDateFormatter();
-  const counts = listCategoryCounts(preview.recordCounts, memberTerm, preview.attachmentCount);
+  const counts = listBackupCounts(preview.recordCounts, memberTerm, preview.attachmentCount);
 
   return (
     <Card gap="lg">

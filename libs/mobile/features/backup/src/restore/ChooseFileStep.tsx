@@ -5,7 +5,7 @@ import { StackActions } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { toValidationError } from './restoreErrors';
+import { convertRestoreError } from './convertRestoreError';
 import type { BackupPicker } from './useBackupPicker';
 
 export function ChooseFileStep({ picker }: { picker: BackupPicker }): React.JSX.Element {
@@ -24,7 +24,7 @@ export function ChooseFileStep({ picker }: { picker: BackupPicker }): React.JSX.
         error !== null && (
           <Notice
             kind="error"
-            message={toValidationError(error).message}
+            message={convertRestoreError(error).message}
             action={isOtherFileType ? importAction : undefined}
           />
         )

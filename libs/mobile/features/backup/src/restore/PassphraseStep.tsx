@@ -14,7 +14,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { BackupFileCard } from '../BackupFileCard';
 import { PassphraseField } from '../PassphraseField';
 import { useBackupDependencies } from '../useBackupDependencies';
-import { toValidationError } from './restoreErrors';
+import { convertRestoreError } from './convertRestoreError';
 import type { BackupSelection } from './useBackupPicker';
 
 export interface PassphraseStepProps {
@@ -38,7 +38,7 @@ export function PassphraseStep({
         onOpened(await previewBackup(dependencies, file, input, options));
       });
     } catch (error) {
-      throw toValidationError(error);
+      throw convertRestoreError(error);
     }
   });
 

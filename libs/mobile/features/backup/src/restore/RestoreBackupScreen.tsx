@@ -13,8 +13,9 @@ export function RestoreBackupScreen(): React.JSX.Element {
   const { selection } = picker;
 
   if (isRestored) return <RestoredStep />;
-  if (preview !== null)
+  if (preview !== null) {
     return <PreviewStep preview={preview} onRestored={() => setIsRestored(true)} />;
+  }
   if (selection === null) return <ChooseFileStep picker={picker} />;
   return (
     <PassphraseStep

@@ -1,22 +1,15 @@
-import { useAppNavigation, useFinishSetupFlow } from '@covey/mobile/core';
 import {
   accentColors,
   Button,
   EmptyState,
   ModalHeader,
   Screen,
-  useAndroidBackHandler,
+  useFinalSetupStep,
 } from '@covey/mobile/ui';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect } from 'react';
 
 export function RestoredStep(): React.JSX.Element {
-  const finishFlow = useFinishSetupFlow();
-  const navigation = useAppNavigation();
-
-  // Going back would return to onboarding, although the device now has data.
-  useAndroidBackHandler(finishFlow);
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  const finishFlow = useFinalSetupStep('Backup restored');
 
   return (
     <Screen header={<ModalHeader />} footer={<Button label="Done" onPress={finishFlow} />}>

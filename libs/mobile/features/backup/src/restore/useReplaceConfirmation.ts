@@ -8,7 +8,7 @@ import {
 } from '@covey/mobile/core';
 import { useConfirmation } from '@covey/mobile/ui';
 import { getSyncState } from '@covey/storage';
-import { listCategoryCounts } from './recordCategories';
+import { listBackupCounts } from './listBackupCounts';
 
 /** Returns a function that names what a replace removes and resolves to whether to go ahead. */
 export function useReplaceConfirmation(preview: BackupPreview): () => Promise<boolean> {
@@ -18,8 +18,8 @@ export function useReplaceConfirmation(preview: BackupPreview): () => Promise<bo
   const requestConfirmation = useConfirmation();
 
   return () => {
-    const deletions = listCategoryCounts(preview.localOnlyCounts, memberTerm).map(
-      ({ count, noun }) => formatCount(count, noun),
+    const deletions = listBackupCounts(preview.localOnlyCounts, memberTerm).map(({ count, noun }) =>
+      formatCount(count, noun),
     );
     const deletionDetail =
       deletions.length > 0 ? `, including ${formatList(deletions, Infinity)}` : '';

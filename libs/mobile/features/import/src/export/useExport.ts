@@ -1,7 +1,13 @@
 import { getLocalDate } from '@covey/domain';
 import { exportPluralPort, type ExportResult } from '@covey/importers';
 import { useAppSession, useAuthentication, useDeviceServices } from '@covey/mobile/core';
-import { useAction, useLongTask, useShowSnackbar, type LongTask } from '@covey/mobile/ui';
+import {
+  useAction,
+  useFileSharing,
+  useLongTask,
+  useShowSnackbar,
+  type LongTask,
+} from '@covey/mobile/ui';
 import { useState } from 'react';
 
 const FAILURE_MESSAGE = 'Couldn’t export. Check that your phone has free space, then try again.';
@@ -14,14 +20,15 @@ export interface ExportFlow {
 
 export function useExport(): ExportFlow {
   const { store, attachments } = useAppSession();
-  const { deviceInfo, files, haptics, sharing } = useDeviceServices();
+  const { deviceInfo, files, haptics } = useDeviceServices();
   const authenticateUser = useAuthentication();
   const showSnackbar = useShowSnackbar();
+  const shareFile = useFileSharing();
   const task = useLongTask();
   const [sharedExport, setSharedExport] = useState<ExportResult | null>(null);
 
   const [startExport] = useAction(async () => {
-    if (!(await authenticateUser('Export your data'))) {
+    if (!(await authenticateUser('Unlock to export your data'))) {
       showSnackbar({ message: 'Nothing was exported. Unlock to export.' });
       return;
     }
@@ -30,8 +37,8 @@ export function useExport(): ExportFlow {
     await task.runTask(async (control) => {
       const { appVersion } = deviceInfo;
       const result = await exportPluralPort(path, { store, attachments, appVersion, ...control });
+      if (!(await shareFile(path, 'application/zip'))) return files.deletePath(path);
       // The receiving app can read the file after the share sheet closes, so the next launch deletes it.
-      if (!(await sharing.shareFile(path, 'application/zip'))) return;
       haptics.playFeedback('success');
       setSharedExport(result);
     });

@@ -49,7 +49,7 @@ export function ChoicesSection({
         {staleFront !== null && (
           <SwitchRow
             title="End the last front"
-            subtitle={`This file leaves ${formatList(staleFront.memberNames)} fronting. End that on ${formatDate(staleFront.endTime, 'long')}, its last day of activity.`}
+            subtitle={`This file leaves ${formatList(staleFront.memberNames)} fronting. Turn this on so that the time since ${formatDate(staleFront.endTime, 'long')} doesn’t count.`}
             icon={Clock}
             iconColor={accentColors.amber}
             isChecked={choices.endsStaleSessions}

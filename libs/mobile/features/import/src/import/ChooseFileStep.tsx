@@ -9,8 +9,8 @@ import {
   Section,
   Text,
 } from '@covey/mobile/ui';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Share from 'lucide-react-native/icons/share';
 import { SupportedAppList } from './SupportedAppList';
 
 export interface ChooseFileStepProps {
@@ -46,7 +46,7 @@ export function ChooseFileStep({
           <ListCard>
             <ListRow
               title="Export to another app"
-              icon={Share}
+              icon={FileOutput}
               hasChevron
               onPress={() => navigation.navigate('Export')}
             />

@@ -1,5 +1,4 @@
 import type { ImportReport, ImportSource } from '@covey/importers';
-import { useFinishSetupFlow } from '@covey/mobile/core';
 import {
   accentColors,
   Button,
@@ -9,6 +8,7 @@ import {
   ScrollContent,
   Stack,
   Text,
+  useFinalSetupStep,
 } from '@covey/mobile/ui';
 import Check from 'lucide-react-native/icons/check';
 import { ContentsCard } from './ContentsCard';
@@ -21,7 +21,7 @@ export interface SummaryStepProps {
 }
 
 export function SummaryStep({ source, report, onChooseFile }: SummaryStepProps): React.JSX.Element {
-  const finishFlow = useFinishSetupFlow();
+  const finishFlow = useFinalSetupStep('Import done');
 
   return (
     <Screen
@@ -35,7 +35,7 @@ export function SummaryStep({ source, report, onChooseFile }: SummaryStepProps):
     >
       <ScrollContent gap="lg">
         <Illustration icon={Check} color={accentColors.emerald} />
-        <Stack gap="xs" aria-live="polite">
+        <Stack gap="xs">
           <Text role="heading" variant="headline" align="center">
             Import done
           </Text>

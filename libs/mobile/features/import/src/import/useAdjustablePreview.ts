@@ -35,7 +35,7 @@ export function useAdjustablePreview(initialPreview: ImportPreview): AdjustableP
   const [addAvatars] = useAction(() =>
     readPickedFile((path) =>
       runTask(async (control) => {
-        const source = await addAvatarArchive(preview.source, files, path);
+        const source = await addAvatarArchive(preview.source, files, path, control);
         setPreview(await previewImport(store, source, preview.choices, control));
       }),
     ),

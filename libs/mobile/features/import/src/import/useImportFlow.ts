@@ -6,10 +6,10 @@ import {
   type ImportPreview,
   type ImportReport,
   type ImportSource,
-  type TaskControl,
 } from '@covey/importers';
 import { useAppSession, useDeviceServices } from '@covey/mobile/core';
 import { getErrorMessage, useAction, useLongTask, type LongTask } from '@covey/mobile/ui';
+import type { TaskControl } from '@covey/storage';
 import { useState } from 'react';
 import { usePickedFile } from './usePickedFile';
 
@@ -44,11 +44,12 @@ export function useImportFlow(): ImportFlow {
   const [step, setStep] = useState<ImportStep>({ name: 'chooseFile' });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const [runAction] = useAction(async (action: () => Promise<void>, failureMessage: string) => {
+  const [startReading] = useAction(async (readSource: () => Promise<void>) => {
     setErrorMessage(null);
-    await action().catch((error: unknown) =>
-      setErrorMessage(getErrorMessage(error, failureMessage)),
-    );
+    await readSource().catch((error: unknown) => {
+      setStep({ name: 'chooseFile' });
+      setErrorMessage(getErrorMessage(error, READ_FAILURE_MESSAGE));
+    });
   });
 
   const showPreview = async (source: ImportSource, control: TaskControl): Promise<void> => {
@@ -73,17 +74,19 @@ export function useImportFlow(): ImportFlow {
       setStep({ name: 'summary', source: preview.source, report });
     });
 
+  const [startImport] = useAction(async (preview: ImportPreview) => {
+    setErrorMessage(null);
+    await importRecords(preview).catch(() => setErrorMessage(IMPORT_FAILURE_MESSAGE));
+  });
+
   return {
     step,
     errorMessage,
     readTask,
     importTask,
-    chooseFile: () => runAction(() => readPickedFile(readFile), READ_FAILURE_MESSAGE),
+    chooseFile: () => startReading(() => readPickedFile(readFile)),
     chooseSystem: (source) =>
-      runAction(
-        () => readTask.runTask((control) => showPreview(source, control)),
-        READ_FAILURE_MESSAGE,
-      ),
-    startImport: (preview) => runAction(() => importRecords(preview), IMPORT_FAILURE_MESSAGE),
+      startReading(() => readTask.runTask((control) => showPreview(source, control))),
+    startImport,
   };
 }

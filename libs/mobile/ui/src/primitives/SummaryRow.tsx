@@ -1,4 +1,6 @@
-import { IconTile, Row, Stack, Text, type IconTileProps } from '@covey/mobile/ui';
+import { IconTile, type IconTileProps } from './IconTile';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
 
 export interface SummaryRowProps extends Pick<IconTileProps, 'icon' | 'color'> {
   title: string;

@@ -23,7 +23,7 @@ export interface ImportReport {
   encryptedMessageSamples: string[];
 }
 
-export class ImportTally {
+export class ReportBuilder {
   private readonly addedCounts: ImportReport['addedCounts'] = {};
   private extendedCount = 0;
   private keptCount = 0;

@@ -1,7 +1,8 @@
-import type { MemberTerm } from '@covey/domain';
-import type { ImportCountKey, ImportReport } from '@covey/importers';
+import type { MemberTerm, RecordType } from '@covey/domain';
 
-const COUNT_NOUNS: [ImportCountKey, singular: string][] = [
+type CountKey = RecordType | 'CustomFront' | 'Attachment';
+
+const COUNT_NOUNS: [CountKey, singular: string][] = [
   ['FrontSession', 'front session'],
   ['Message', 'message'],
   ['Note', 'note'],
@@ -19,14 +20,14 @@ const COUNT_NOUNS: [ImportCountKey, singular: string][] = [
 ];
 
 /** Returns the counts that are not zero, each with the noun that users know. */
-export function listAddedCounts(
-  { addedCounts }: ImportReport,
+export function listRecordCounts(
+  counts: Partial<Record<CountKey, number>>,
   memberTerm: MemberTerm,
 ): { count: number; noun: { singular: string; plural: string } }[] {
   return [
-    { count: addedCounts.Member ?? 0, noun: memberTerm },
+    { count: counts.Member ?? 0, noun: memberTerm },
     ...COUNT_NOUNS.map(([key, singular]) => ({
-      count: addedCounts[key] ?? 0,
+      count: counts[key] ?? 0,
       noun: { singular, plural: `${singular}s` },
     })),
   ].filter(({ count }) => count > 0);

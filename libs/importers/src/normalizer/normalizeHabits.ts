@@ -1,6 +1,6 @@
-import { getHabitCompletionId, MAX_NAME_LENGTH, MAX_SLEEP_NOTE_LENGTH } from '@covey/domain';
-import { fitName, fitOptionalText } from './fitText';
-import { formatOptionalTime, formatTime, type ImportRecord } from './ImportRecord';
+import { getHabitCompletionId, MAX_NAME_LENGTH } from '@covey/domain';
+import { fitName } from './fitText';
+import { formatOptionalTime, type ImportRecord } from './ImportRecord';
 import { normalizeColor } from './normalizeColor';
 import type { NormalizerContext } from './NormalizerContext';
 import { resolveMemberships } from './resolveMemberships';
@@ -37,29 +37,5 @@ export function* normalizeHabits(context: NormalizerContext): Generator<ImportRe
         },
       };
     }
-  }
-}
-
-export function* normalizeSleepLogs(context: NormalizerContext): Generator<ImportRecord> {
-  for (const { id, start, end, quality, memberId, note, time } of context.dropDuplicates(
-    context.data.sleepLogs,
-  )) {
-    yield {
-      type: 'SleepLog',
-      id: context.getRecordId('SleepLog', id),
-      time,
-      fields: {
-        start: formatTime(start),
-        end: formatTime(end),
-        quality,
-        memberId: context.members.resolveOptionalId(memberId),
-        note: fitOptionalText(context, note, {
-          maxLength: MAX_SLEEP_NOTE_LENGTH,
-          label: 'Sleep note',
-          rowId: id,
-          time,
-        }),
-      },
-    };
   }
 }

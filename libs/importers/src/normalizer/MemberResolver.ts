@@ -18,7 +18,7 @@ interface MemberEntry {
 }
 
 /** Resolves the member ids of a file to records, including those that another app's file created. */
-export class MemberDirectory {
+export class MemberResolver {
   /** The members who match one from another app, whether or not the user combines them. */
   readonly matchedSourceIds: string[] = [];
   private readonly entriesBySourceId = new Map<string, MemberEntry>();

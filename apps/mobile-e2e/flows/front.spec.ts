@@ -147,6 +147,34 @@ test('Undo restores a deleted session with its comment', async ({ app }) => {
   await expect(app.getByTestId('front-comment')).toHaveText([/Atlas.*Called the dentist/]);
 });
 
+test.describe('a comment draft', () => {
+  async function openCommentSheet(app: PreviewApp) {
+    await app.openTab('Front');
+    await app.pressButton(/^Atlas/);
+    await app.pressButton('Add a comment');
+  }
+
+  test.beforeEach(async ({ app }) => {
+    await openCommentSheet(app);
+    await app.fillField('Comment', 'I remember');
+  });
+
+  test('is restored after a restart', async ({ app }) => {
+    await app.restartApp();
+
+    await openCommentSheet(app);
+    await expect(app.getByRole('textbox', 'Comment')).toHaveValue('I remember');
+  });
+
+  test('is deleted when the comment is saved', async ({ app }) => {
+    await app.pressButton('Save comment');
+    await app.restartApp();
+
+    await openCommentSheet(app);
+    await expect(app.getByRole('textbox', 'Comment')).toHaveValue('');
+  });
+});
+
 test('shows patterns for the last 7 days', async ({ app }) => {
   await addCofronter(app, 'Bee');
   await app.page.clock.fastForward('02:00:00');

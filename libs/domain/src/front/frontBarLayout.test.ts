@@ -23,13 +23,25 @@ describe('assignFrontLanes', () => {
     expect(listLaneMembers(spans)).toEqual([['atlas', 'bee'], ['cass']]);
   });
 
-  it('moves an overlapping main session to another lane', () => {
+  it('continues a co-front in the first lane after the main session ends', () => {
+    const spans = [
+      { memberId: 'atlas', start: 0, end: 20, isCofront: false },
+      { memberId: 'bee', start: 10, end: 50, isCofront: true },
+    ];
+
+    expect(assignFrontLanes(spans, { start: 0, end: 100 }, new Date(100))).toMatchObject([
+      [{ memberId: 'atlas' }, { memberId: 'bee', start: 20, end: 50 }],
+      [{ memberId: 'bee', start: 10, end: 20 }],
+    ]);
+  });
+
+  it('moves the overlapping part of a main session to another lane', () => {
     const spans = [
       buildTestSpan('atlas', '2027-01-08T08:00', '2027-01-08T10:00'),
       buildTestSpan('bee', '2027-01-08T09:00', '2027-01-08T11:00'),
     ];
 
-    expect(listLaneMembers(spans)).toEqual([['atlas'], ['bee']]);
+    expect(listLaneMembers(spans)).toEqual([['atlas', 'bee'], ['bee']]);
   });
 
   it('includes a session that starts at now', () => {

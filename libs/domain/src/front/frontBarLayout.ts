@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { clipSpans, type ClippedSpan, type FrontSpan, type TimeRange } from './frontSpans';
 
-const MAX_LANE_COUNT = 3;
+const MAX_SECONDARY_LANE_COUNT = 2;
 const MAX_TICK_INTERVAL_COUNT = 4;
 const TICK_HOUR_STEPS = [1, 2, 3, 4];
 const WHOLE_DAY_TICK_HOUR_STEP = 6;
@@ -10,25 +10,57 @@ export interface FrontSegment extends TimeRange {
   memberIds: string[];
 }
 
+function sortByStart(spans: readonly ClippedSpan[]): ClippedSpan[] {
+  return [...spans].sort((first, second) => first.start - second.start);
+}
+
+/** Returns the parts of `span` that none of `otherSpans` covers. `otherSpans` must be disjoint. */
+function subtractSpans(span: ClippedSpan, otherSpans: readonly ClippedSpan[]): ClippedSpan[] {
+  const overlappingSpans = otherSpans.filter(
+    ({ start, end }) => start < span.end && end > span.start,
+  );
+  const parts: ClippedSpan[] = [];
+  let partStart = span.start;
+  for (const { start, end } of sortByStart(overlappingSpans)) {
+    if (start > partStart) parts.push({ ...span, start: partStart, end: start });
+    partStart = end;
+  }
+  return partStart < span.end ? [...parts, { ...span, start: partStart }] : parts;
+}
+
+/** Puts each span in the first lane that is free. The last lane takes the overflow. */
+function assignSecondaryLanes(spans: readonly ClippedSpan[]): ClippedSpan[][] {
+  const lanes: ClippedSpan[][] = [];
+  for (const span of sortByStart(spans)) {
+    const freeLane = lanes.find((lane) => (lane.at(-1)?.end ?? -Infinity) <= span.start);
+    const lane = freeLane ?? lanes[MAX_SECONDARY_LANE_COUNT - 1];
+    if (lane === undefined) lanes.push([span]);
+    else lane.push(span);
+  }
+  return lanes;
+}
+
 /**
- * Distributes the parts of `spans` in `range` over lanes. Lane 0 holds main sessions; co-fronts and
- * overlaps take the first later lane that is free, and the last lane takes the overflow.
+ * Distributes the parts of `spans` in `range` over lanes. Lane 0 holds the main sessions, and
+ * co-fronts fill its gaps, so it is empty only while nobody fronted.
  */
 export function assignFrontLanes(
   spans: readonly FrontSpan[],
   range: TimeRange,
   now: Date,
 ): ClippedSpan[][] {
-  const lanes: ClippedSpan[][] = [[]];
-  for (const span of clipSpans(spans, range, now)) {
-    const freeLane = lanes
-      .slice(span.isCofront ? 1 : 0)
-      .find((lane) => (lane.at(-1)?.end ?? -Infinity) <= span.start);
-    const lane = freeLane ?? lanes[MAX_LANE_COUNT - 1];
-    if (lane === undefined) lanes.push([span]);
-    else lane.push(span);
+  const spansByPriority = clipSpans(spans, range, now).sort(
+    (first, second) =>
+      Number(first.isCofront) - Number(second.isCofront) || first.start - second.start,
+  );
+  const mainLane: ClippedSpan[] = [];
+  const secondarySpans: ClippedSpan[] = [];
+  for (const span of spansByPriority) {
+    const mainParts = subtractSpans(span, mainLane);
+    mainLane.push(...mainParts);
+    secondarySpans.push(...subtractSpans(span, mainParts));
   }
-  return lanes;
+  return [sortByStart(mainLane), ...assignSecondaryLanes(secondarySpans)];
 }
 
 /** Returns one segment per span of `lane`, then one per interval in which several spans overlap. */

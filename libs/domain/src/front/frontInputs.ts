@@ -36,6 +36,8 @@ export const frontCommentInputSchema = z.object({
   text: createRequiredTextSchema(MAX_FRONT_TEXT_LENGTH, 'Write a comment first.'),
 });
 
+export const frontCommentDraftSchema = frontCommentInputSchema.extend({ text: z.string() });
+
 export type SwitchInput = z.input<typeof switchInputSchema>;
 export type SwitchRequest = z.output<typeof switchInputSchema>;
 export type FrontSessionInput = z.input<typeof frontSessionInputSchema>;

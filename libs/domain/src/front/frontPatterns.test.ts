@@ -60,10 +60,10 @@ describe('switch counts', () => {
     expect(listPeriodCounts(spans, '2027-09-05', '2027-09-06')).toEqual([0, 1]);
   });
 
-  it('averages over every day of the range', () => {
-    const spans = [buildTestSpan('atlas', '2027-01-08T09:00', null)];
+  it('averages over the days from the first recorded one to the end of the range', () => {
+    const spans = [buildTestSpan('atlas', '2027-01-07T09:00', '2027-01-07T10:00')];
 
-    expect(computePatterns(spans, '2027-01-05', '2027-01-08').switchesPerDay).toBe(0.25);
+    expect(computePatterns(spans, '2027-01-05', '2027-01-08').switchesPerDay).toBe(0.5);
   });
 
   it('groups a range of months by month', () => {

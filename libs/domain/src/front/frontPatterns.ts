@@ -14,6 +14,7 @@ import {
 
 export interface FrontPatterns {
   switchCount: number;
+  /** Leaves out the days before the first recorded fronting in the range. */
   switchesPerDay: number;
   periodUnit: CalendarUnit;
   periodSwitchCounts: PeriodSwitchCount[];
@@ -31,12 +32,12 @@ export function computeFrontPatterns(
 ): FrontPatterns {
   const mergedSpans = mergeMemberSpans(clipSpans(spans, range, now));
   const switchTimes = listSwitchTimes(spans, range);
-  const dayCount = differenceInCalendarDays(range.end, range.start);
-  const periodUnit = chooseCalendarUnit(dayCount);
+  const firstRecordedTime = mergedSpans[0]?.start ?? range.start;
+  const periodUnit = chooseCalendarUnit(differenceInCalendarDays(range.end, range.start));
 
   return {
     switchCount: switchTimes.length,
-    switchesPerDay: switchTimes.length / dayCount,
+    switchesPerDay: switchTimes.length / differenceInCalendarDays(range.end, firstRecordedTime),
     periodUnit,
     periodSwitchCounts: countSwitchesPerPeriod(switchTimes, range, periodUnit),
     hourlySwitchCounts: countSwitchesPerHour(switchTimes),

@@ -1,11 +1,12 @@
 import {
+  frontCommentDraftSchema,
   frontCommentInputSchema,
   parseInput,
   ValidationError,
   type FrontComment,
   type FrontCommentInput,
 } from '@covey/domain';
-import type { RecordReader, RecordStore } from '../records';
+import { getDraftId, type LocalValueKey, type RecordReader, type RecordStore } from '../records';
 
 /** Returns the comments of a session, oldest first. */
 export function listFrontComments(reader: RecordReader, sessionId: string): FrontComment[] {
@@ -17,6 +18,14 @@ export function listFrontComments(reader: RecordReader, sessionId: string): Fron
 
 export function countFrontComments(reader: RecordReader, sessionId: string): number {
   return reader.countRecords('FrontComment', { sessionId });
+}
+
+export function getFrontCommentDraftKey(sessionId: string): LocalValueKey<FrontCommentInput> {
+  return {
+    table: 'Draft',
+    id: getDraftId('FrontSession', sessionId),
+    schema: frontCommentDraftSchema,
+  };
 }
 
 export function addFrontComment(

@@ -16,7 +16,7 @@ function TimeSinceSwitch(): React.JSX.Element {
   return (
     <Text variant="bodySmall" tone="textSecondary">
       <Text variant="bodySmall" weight="semibold">
-        {elapsedMs < millisecondsInMinute ? 'Moments' : formatDuration(elapsedMs)}
+        {elapsedMs < millisecondsInMinute ? 'Under a minute' : formatDuration(elapsedMs)}
       </Text>{' '}
       since the last switch
     </Text>

@@ -14,18 +14,22 @@ import {
   useSchemaForm,
   type FormSaver,
 } from '@covey/mobile/ui';
+import { useEffect } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 
 interface CommentSheetProps {
   title: string;
   initialValues: FrontCommentInput;
   onSave: FormSaver<FrontCommentInput>;
+  /** Stores each change as a draft, so the sheet closes without a discard prompt. */
+  onDraftChange?: (values: FrontCommentInput) => void;
 }
 
 export function CommentSheet({
   title,
   initialValues,
   onSave,
+  onDraftChange,
 }: CommentSheetProps): React.JSX.Element {
   const closeSheet = useCloseSheet();
   const form = useSchemaForm(frontCommentInputSchema, initialValues);
@@ -38,11 +42,19 @@ export function CommentSheet({
     onSave(values, baseline);
     closeSheet();
   });
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onDraftChange?.(values),
+      }),
+    [form, onDraftChange],
+  );
 
   return (
     <Sheet
       title={title}
-      hasUnsavedInput={isDirty}
+      hasUnsavedInput={isDirty && onDraftChange === undefined}
       footer={<Button label="Save comment" onPress={submitForm} />}
     >
       {errorMessage !== null && <Notice kind="error" message={errorMessage} />}

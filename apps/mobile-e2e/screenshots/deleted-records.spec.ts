@@ -51,7 +51,7 @@ test('recently deleted', async ({ app }) => {
   await app.pressButton('Restore');
   await expect(app.getByText('Note restored')).toBeVisible();
   await app.captureScreen('deleted-restored');
-  await app.pressButton(/Channel$/);
+  await app.pressButton(/Channel · /);
   await app.pressButton('Delete forever');
   await expect(app.getByRole('dialog', 'Delete forever?')).toBeVisible();
   await app.captureScreen('deleted-confirmation');

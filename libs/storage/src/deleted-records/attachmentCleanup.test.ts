@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { InMemoryFileSystem } from '@covey/dev/fakes/InMemoryFileSystem';
-import { EMPTY_MESSAGE_DRAFT } from '@covey/domain';
+import { BLANK_FIELDS, EMPTY_MESSAGE_DRAFT } from '@covey/domain';
 import { insertTestRecord } from '@covey/test/storage/buildTestRecord';
 import { createTestStore, TestClock } from '@covey/test/storage/createTestStore';
 import { millisecondsInDay } from 'date-fns/constants';
 import { AttachmentStore } from '../attachments';
 import { getMessageDraftKey } from '../chat';
-import { deleteRecord, setLocalValue, type RecordStore } from '../records';
+import {
+  deleteRecord,
+  listPurgedAttachmentNames,
+  runUndoable,
+  setLocalValue,
+  type RecordStore,
+} from '../records';
 import { deletePurgedAttachments, deleteUnusedAttachments } from './attachmentCleanup';
 import { purgeDeletedRecord } from './deletedRecordCommands';
-import { listPurgedAttachmentNames } from './purgedAttachments';
 import { purgeExpiredRecords } from './purgeExpiredRecords';
 
 const FILE_NAME = `${randomUUID()}.jpg`;
@@ -67,6 +72,16 @@ describe('deletePurgedAttachments', () => {
     insertDeletedMemberWithAvatar();
     clock.advanceTime(30 * millisecondsInDay);
     purgeExpiredRecords(store);
+
+    await deletePurgedAttachments(store, attachments);
+
+    expect(await listFileNames()).toEqual([]);
+  });
+
+  it('deletes the file of a record whose creation was undone', async () => {
+    const fields = { ...BLANK_FIELDS.Member, avatarPath: FILE_NAME };
+    const undoCreation = runUndoable(store, () => store.createRecord('Member', fields));
+    undoCreation();
 
     await deletePurgedAttachments(store, attachments);
 

@@ -1,11 +1,21 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { AttachmentStore, FileEntry } from '../attachments';
-import type { RecordStore } from '../records';
+import { listAttachmentNames, type AttachmentStore, type FileEntry } from '../attachments';
 import {
-  getReferencedAttachmentNames,
+  dequeuePurgedAttachments,
+  getDraftAttachmentName,
+  INCLUDE_DELETED,
   listPurgedAttachmentNames,
-  setPurgedAttachmentNames,
-} from './purgedAttachments';
+  type RecordReader,
+  type RecordStore,
+} from '../records';
+
+/** Returns the names of the files that live records, restorable records and drafts reference. */
+function getReferencedAttachmentNames(reader: RecordReader): Set<string> {
+  const draftNames = reader
+    .findRows('Channel', { where: INCLUDE_DELETED, select: ['id'] })
+    .flatMap(({ id }) => getDraftAttachmentName(reader, id) ?? []);
+  return new Set([...listAttachmentNames(reader, { includesDeleted: true }), ...draftNames]);
+}
 
 /** An attachment name is `id.extension`. An incomplete transfer has a further suffix. */
 function getAttachmentNameOfFile({ name }: FileEntry): string {
@@ -38,10 +48,7 @@ export async function deletePurgedAttachments(
   await deleteUnreferencedFiles(store, attachments, (file) =>
     purgedNames.has(getAttachmentNameOfFile(file)),
   );
-  await store.runWhenIdle(() => {
-    const laterNames = listPurgedAttachmentNames(store).filter((name) => !purgedNames.has(name));
-    setPurgedAttachmentNames(store, laterNames);
-  });
+  await store.runWhenIdle(() => dequeuePurgedAttachments(store, purgedNames));
 }
 
 /**

@@ -9,7 +9,6 @@ import {
   type WriteProgressListener,
 } from '../records';
 import type { DeletedRecordType } from './deletedRecordContent';
-import { appendAttachmentQueueWrite } from './purgedAttachments';
 
 function listRestoreWritesWithParent(
   store: RecordStore,
@@ -54,7 +53,7 @@ export function purgeDeletedRecord(
     if (store.getRecord(type, id) !== null) {
       throw new ValidationError('That was just restored, so it wasn’t deleted.');
     }
-    return appendAttachmentQueueWrite(store, listDeleteForeverWrites(store, type, id));
+    return listDeleteForeverWrites(store, type, id);
   };
   return runWritesInBatches(store, listWrites, onProgress);
 }

@@ -1,7 +1,7 @@
 import { compareStrings } from '@covey/domain';
-import type { Where } from '../database';
+import type { Row, Where } from '../database';
 import type { Page, PageRequest } from '../queries';
-import { DEPENDENT_RECORDS, INCLUDE_DELETED, type RecordReader } from '../records';
+import { countDependents, INCLUDE_DELETED, type RecordReader } from '../records';
 import {
   DELETED_RECORD_TYPES,
   readDeletedRecordContent,
@@ -24,26 +24,36 @@ export interface DeletedRecord extends Deletion, DeletedRecordContent {
 
 const PARENT_COLUMNS = ['id', 'deleted', 'isRestorable', 'purgeAt'] as const;
 
+type ParentRow = Pick<Row<DeletedRecordType>, (typeof PARENT_COLUMNS)[number]>;
+
 /**
- * Returns one filter per parent for a dependent type. It skips the dependents deleted together with
- * that parent, which share its `purgeAt`, without reading them: a channel can have thousands.
+ * Returns the filters for the dependents that were deleted on their own. Those deleted with their
+ * parent share its `purgeAt` and are never read, because a channel can have thousands.
  */
+function listDependentFilters(
+  parentColumn: string,
+  parents: ParentRow[],
+): Where<DeletedRecordType>[] {
+  const unpurgedParents = parents.filter(({ deleted, isRestorable }) => !deleted || isRestorable);
+  return [...new Set(unpurgedParents.map(({ purgeAt }) => purgeAt))].map((purgeAt) => {
+    const ids = unpurgedParents.filter((parent) => parent.purgeAt === purgeAt).map(({ id }) => id);
+    return { [parentColumn]: { in: ids }, purgeAt: { not: purgeAt } };
+  });
+}
+
 function listDeletionFilters(
   reader: RecordReader,
   type: DeletedRecordType,
 ): Where<DeletedRecordType>[] {
   if (type === 'Message') {
-    return reader
-      .findRows('Channel', { where: INCLUDE_DELETED, select: PARENT_COLUMNS })
-      .filter(({ deleted, isRestorable }) => !deleted || isRestorable)
-      .map(({ id, purgeAt }) => ({ channelId: id, purgeAt: { not: purgeAt } }));
+    const channels = reader.findRows('Channel', { where: INCLUDE_DELETED, select: PARENT_COLUMNS });
+    return listDependentFilters('channelId', channels);
   }
   if (type === 'FrontComment') {
-    const comments = reader.findRows(type, { where: RESTORABLE_FILTER, select: ['sessionId'] });
-    return [...new Set(comments.map(({ sessionId }) => sessionId))]
-      .flatMap((sessionId) => reader.getRow('FrontSession', sessionId, PARENT_COLUMNS) ?? [])
-      .filter(({ deleted, isRestorable }) => !deleted || isRestorable)
-      .map(({ id, purgeAt }) => ({ sessionId: id, purgeAt: { not: purgeAt } }));
+    const sessions = reader
+      .findRows(type, { where: RESTORABLE_FILTER, select: ['sessionId'] })
+      .flatMap(({ sessionId }) => reader.getRow('FrontSession', sessionId, PARENT_COLUMNS) ?? []);
+    return listDependentFilters('sessionId', sessions);
   }
   return [{}];
 }
@@ -65,20 +75,18 @@ function listLatestDeletions(
     .flatMap(({ id, purgeAt }) => (purgeAt === null ? [] : { type, id, purgeAt }));
 }
 
-function countDependents(reader: RecordReader, { type, id, purgeAt }: Deletion): number {
-  const dependency = DEPENDENT_RECORDS[type];
-  if (dependency === undefined) return 0;
-  return reader.countRecords(dependency.type, {
-    ...RESTORABLE_FILTER,
-    [dependency.parentColumn]: id,
-    purgeAt,
-  });
+/** A live dependent was written on a device that had not received the deletion. */
+function countRestorableDependents(reader: RecordReader, deletion: Deletion): number {
+  return (
+    countDependents(reader, deletion, { ...RESTORABLE_FILTER, purgeAt: deletion.purgeAt }) +
+    countDependents(reader, deletion, { deleted: false })
+  );
 }
 
 function readDeletedRecord(reader: RecordReader, deletion: Deletion): DeletedRecord {
   const record = reader.getRecordOrTombstone(deletion.type, deletion.id);
   const content = record && readDeletedRecordContent(reader, deletion.type, record);
-  return { ...deletion, ...content, dependentCount: countDependents(reader, deletion) };
+  return { ...deletion, ...content, dependentCount: countRestorableDependents(reader, deletion) };
 }
 
 /**

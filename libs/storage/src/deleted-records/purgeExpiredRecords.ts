@@ -1,53 +1,63 @@
-import { RECORD_TYPES } from '@covey/domain';
-import { getSyncState } from '../outbox';
+import { getDefaultPurgeTime, RECORD_TYPES, type RecordOf, type RecordType } from '@covey/domain';
 import {
+  countDependents,
+  INCLUDE_DELETED,
   purgeRecord,
   runWrites,
   WRITE_BATCH_SIZE,
+  yieldToEventLoop,
   type PendingWrite,
   type RecordReader,
+  type RecordReference,
   type RecordStore,
 } from '../records';
-import { listOrphanedRecords, purgeOrphanedRecord } from './orphanedRecords';
-import { appendAttachmentQueueWrite } from './purgedAttachments';
 
 export const RESTORABLE_FILTER = { isRestorable: true, deleted: true };
 
-/** Dependents come before their parents, so a partial run leaves no orphaned record. */
-function listExpiryWrites(store: RecordStore, limit?: number): PendingWrite[] {
+/** This write syncs, which returns the record's content to the devices that have purged it. */
+function postponePurge(store: RecordStore, { type, id }: RecordReference): void {
+  const values: Partial<RecordOf<RecordType>> = { purgeAt: getDefaultPurgeTime(store.getNow()) };
+  store.updateRecordAutomatically(type, id, values);
+}
+
+/**
+ * A dependent that remains at its parent's `purgeAt` was written on a device that had not received
+ * the deletion. Its parent stays restorable, because nothing else can show the dependent.
+ */
+function purgeOrPostponeRecord(store: RecordStore, target: RecordReference): void {
+  // A restore or a pull can change the record between two batches.
+  const purgeAt = store.getRow(target.type, target.id, ['purgeAt'])?.purgeAt ?? Infinity;
+  if (purgeAt > store.getNow().getTime()) return;
+
+  if (countDependents(store, target, INCLUDE_DELETED) > 0) postponePurge(store, target);
+  else purgeRecord(store, target.type, target.id);
+}
+
+/** Dependents come before their parents. A purged dependent no longer references its parent. */
+function listPurgeWrites(store: RecordStore): PendingWrite[] {
   const where = { ...RESTORABLE_FILTER, purgeAt: { lte: store.getNow().getTime() } };
   return RECORD_TYPES.flatMap((type) =>
-    store.findRows(type, { where, select: ['id'], limit }).map(({ id }) => ({ type, id })),
+    store.findRows(type, { where, select: ['id'] }).map(({ id }) => ({ type, id })),
   )
     .reverse()
-    .slice(0, limit)
-    .map((target) => () => purgeRecord(store, target.type, target.id));
+    .map((target) => () => purgeOrPostponeRecord(store, target));
 }
 
-function listOrphanWrites(store: RecordStore): PendingWrite[] {
-  return listOrphanedRecords(store).map((target) => () => purgeOrphanedRecord(store, target));
-}
-
-function runPurgeWrites(store: RecordStore, writes: PendingWrite[]): void {
-  if (writes.length > 0) runWrites(store, appendAttachmentQueueWrite(store, writes));
-}
-
-/**
- * Erases the content of every deleted record whose `purgeAt` has passed, and of the records left
- * under a purged parent. Their files are queued for `deletePurgedAttachments`.
- */
+/** Erases the content of every deleted record whose `purgeAt` has passed, in one transaction. */
 export function purgeExpiredRecords(store: RecordStore): void {
-  runPurgeWrites(store, listExpiryWrites(store));
-  runPurgeWrites(store, listOrphanWrites(store));
+  runWrites(store, listPurgeWrites(store));
 }
 
 /**
- * Like `purgeExpiredRecords`, but for one batch, so that it never blocks the UI. In a sync group it
- * leaves orphaned records to the next pull, which may bring a restore of their parent.
+ * Like `purgeExpiredRecords`, for background work. Each batch is its own transaction, so the user
+ * can write in between. It would never settle inside a bulk transaction.
  */
-export function runScheduledPurge(store: RecordStore): void {
-  runPurgeWrites(store, listExpiryWrites(store, WRITE_BATCH_SIZE));
-  if (getSyncState(store) === null) runPurgeWrites(store, listOrphanWrites(store));
+export async function purgeExpiredRecordsInBatches(store: RecordStore): Promise<void> {
+  const writes = await store.runWhenIdle(() => listPurgeWrites(store));
+  while (writes.length > 0) {
+    await store.runWhenIdle(() => runWrites(store, writes.splice(0, WRITE_BATCH_SIZE)));
+    if (writes.length > 0) await yieldToEventLoop();
+  }
 }
 
 /** Returns the earliest `purgeAt` of a restorable record in epoch milliseconds, or null if none. */

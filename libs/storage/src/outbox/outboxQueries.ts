@@ -1,8 +1,8 @@
 import { RECORD_TYPES, type RecordType } from '@covey/domain';
 import { DEPENDENT_RECORDS, type RecordReader } from '../records';
 
-const DEPENDENT_TYPES = Object.values(DEPENDENT_RECORDS).map(({ type }) => type);
-const INDEPENDENT_TYPES = RECORD_TYPES.filter((type) => !DEPENDENT_TYPES.includes(type));
+const PARENT_TYPES = RECORD_TYPES.filter((type) => type in DEPENDENT_RECORDS);
+const OTHER_TYPES = RECORD_TYPES.filter((type) => !PARENT_TYPES.includes(type));
 
 export interface PendingRecordKey {
   targetType: RecordType;
@@ -21,11 +21,14 @@ function findKeys(reader: RecordReader, types: RecordType[], limit: number): Pen
   }) as PendingRecordKey[];
 }
 
-/** Dependents come last, because a device purges a dependent that arrives under a purged parent. */
+/**
+ * Parents come last. A device that received a deleted parent before its dependents' tombstones
+ * would treat those dependents as concurrent writes, and postpone the parent's purge.
+ */
 export function listPendingRecordKeys(reader: RecordReader, limit: number): PendingRecordKey[] {
-  const independentKeys = findKeys(reader, INDEPENDENT_TYPES, limit);
-  if (independentKeys.length === limit) return independentKeys;
-  return [...independentKeys, ...findKeys(reader, DEPENDENT_TYPES, limit - independentKeys.length)];
+  const otherKeys = findKeys(reader, OTHER_TYPES, limit);
+  if (otherKeys.length === limit) return otherKeys;
+  return [...otherKeys, ...findKeys(reader, PARENT_TYPES, limit - otherKeys.length)];
 }
 
 export function findPendingAttachmentName(reader: RecordReader): string | null {

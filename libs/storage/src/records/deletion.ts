@@ -1,14 +1,13 @@
 import {
-  applyAutomaticEdit,
   applyDeletionState,
-  applyPurge,
   EPOCH_TIMESTAMP,
   getDefaultPurgeTime,
+  type RecordOf,
   type RecordType,
 } from '@covey/domain';
 import type { Where } from '../database';
-import { getDraftId } from './localValues';
 import { runWrites, type PendingWrite } from './pendingWrites';
+import { purgeRecord } from './purge';
 import { INCLUDE_DELETED, type RecordReader } from './RecordReader';
 import type { RecordStore } from './RecordStore';
 
@@ -27,19 +26,29 @@ export interface RecordReference {
   id: string;
 }
 
-/** The parent is first, so that no other device receives a restored dependent before its parent. */
-function listWithDependents(
+export function countDependents(
+  reader: RecordReader,
+  parent: RecordReference,
+  dependentFilter: Where<RecordType>,
+): number {
+  const dependency = DEPENDENT_RECORDS[parent.type];
+  if (dependency === undefined) return 0;
+  const where = { [dependency.parentColumn]: parent.id, ...dependentFilter };
+  return reader.countRecords(dependency.type, where);
+}
+
+function listDependents(
   reader: RecordReader,
   parent: RecordReference,
   dependentFilter: Where<RecordType>,
 ): RecordReference[] {
   const dependency = DEPENDENT_RECORDS[parent.type];
-  if (dependency === undefined) return [parent];
+  if (dependency === undefined) return [];
 
   const { type, parentColumn } = dependency;
   const where = { [parentColumn]: parent.id, ...dependentFilter };
   const dependents = reader.findRows(type, { where, select: ['id'] });
-  return [parent, ...dependents.map(({ id }) => ({ type, id }))];
+  return dependents.map(({ id }) => ({ type, id }));
 }
 
 function saveDeletionState(
@@ -55,8 +64,19 @@ function saveDeletionState(
 export function listDeleteWrites(store: RecordStore, type: RecordType, id: string): PendingWrite[] {
   if (store.getRecord(type, id) === null) return [];
   const purgeAt = getDefaultPurgeTime(store.getNow());
-  return listWithDependents(store, { type, id }, { deleted: false }).map(
+  const dependents = listDependents(store, { type, id }, { deleted: false });
+  return [{ type, id }, ...dependents].map(
     (target) => () => saveDeletionState(store, target, purgeAt),
+  );
+}
+
+function listDependentRestoreWrites(
+  store: RecordStore,
+  parent: RecordReference,
+  purgeAt: number | null,
+): PendingWrite[] {
+  return listDependents(store, parent, { deleted: true, isRestorable: true, purgeAt }).map(
+    (target) => () => saveDeletionState(store, target, null),
   );
 }
 
@@ -67,10 +87,10 @@ export function listRestoreWrites(
 ): PendingWrite[] {
   const row = store.getRow(type, id, ['isRestorable', 'purgeAt']);
   if (row === null || !row.isRestorable) return [];
-  const dependentFilter = { deleted: true, isRestorable: true, purgeAt: row.purgeAt };
-  return listWithDependents(store, { type, id }, dependentFilter).map(
-    (target) => () => saveDeletionState(store, target, null),
-  );
+  return [
+    () => saveDeletionState(store, { type, id }, null),
+    ...listDependentRestoreWrites(store, { type, id }, row.purgeAt),
+  ];
 }
 
 export function listDeleteForeverWrites(
@@ -78,7 +98,8 @@ export function listDeleteForeverWrites(
   type: RecordType,
   id: string,
 ): PendingWrite[] {
-  return listWithDependents(store, { type, id }, INCLUDE_DELETED).map((target) => () => {
+  const dependents = listDependents(store, { type, id }, INCLUDE_DELETED);
+  return [{ type, id }, ...dependents].map((target) => () => {
     saveDeletionState(store, target, EPOCH_TIMESTAMP);
     purgeRecord(store, target.type, target.id);
   });
@@ -94,26 +115,18 @@ export function restoreRecord(store: RecordStore, type: RecordType, id: string):
   runWrites(store, listRestoreWrites(store, type, id));
 }
 
+/** Restores the dependents that were deleted with `tombstone`, once a merge has overridden it. */
+export function restoreDependents(
+  store: RecordStore,
+  type: RecordType,
+  tombstone: RecordOf<RecordType>,
+): void {
+  const { id, purgeAt } = tombstone;
+  if (purgeAt === null || purgeAt === EPOCH_TIMESTAMP) return;
+  runWrites(store, listDependentRestoreWrites(store, { type, id }, Date.parse(purgeAt)));
+}
+
 /** Deletes a record and its dependents, and erases their content at once. */
 export function deleteRecordForever(store: RecordStore, type: RecordType, id: string): void {
   runWrites(store, listDeleteForeverWrites(store, type, id));
-}
-
-function eraseCustomFieldValues(store: RecordStore, fieldId: string): void {
-  const where = { customFields: { containsAll: [fieldId] }, ...INCLUDE_DELETED };
-  for (const member of store.findRecords('Member', { where })) {
-    const customFields = member.customFields.filter((field) => field.fieldId !== fieldId);
-    store.saveLocally('Member', applyAutomaticEdit<'Member'>(member, { customFields }));
-  }
-}
-
-/** Erases the content of a deleted record on this device. Each device purges on its own. */
-export function purgeRecord(store: RecordStore, type: RecordType, id: string): void {
-  const record = store.requireRecordOrTombstone(type, id);
-  if (!record.deleted) return;
-  store.runTransaction(() => {
-    store.saveLocally(type, applyPurge(type, record));
-    store.database.deleteRecord('Draft', getDraftId(type, id));
-    if (type === 'CustomFieldDef') eraseCustomFieldValues(store, id);
-  });
 }

@@ -4,6 +4,7 @@ export * from './incomingRecords';
 export * from './localValues';
 export * from './openRecordStore';
 export * from './pendingWrites';
+export * from './purge';
 export * from './RecordReader';
 export * from './RecordStore';
 export { yieldToEventLoop, type BatchRunner } from './TransactionRunner';

@@ -1,5 +1,5 @@
 import type { TypedRecord } from '@covey/domain';
-import { purgeExpiredRecords, reconcileOpenSessions, saveSyncState } from '@covey/storage';
+import { purgeExpiredRecordsInBatches, reconcileOpenSessions, saveSyncState } from '@covey/storage';
 import { getSyncErrorCode, SyncError } from '../SyncError';
 import { requestMissingAttachments } from './attachmentTransfer';
 import { pullChanges } from './pullChanges';
@@ -8,11 +8,9 @@ import type { SyncSession } from './SyncSession';
 
 async function pushFromHead(session: SyncSession): Promise<TypedRecord[]> {
   const { store } = session;
-  await session.accessStore(() => {
-    reconcileOpenSessions(store);
-    // A merge keeps the content of a record that another device purged, and a push would return it.
-    purgeExpiredRecords(store);
-  });
+  await session.accessStore(() => reconcileOpenSessions(store));
+  // A merge keeps the content of a record that another device purged, and a push would return it.
+  await purgeExpiredRecordsInBatches(store);
   const oversizedRecords = await pushChanges(session);
   await requestMissingAttachments(session);
   await session.accessStore((state) => {

@@ -4,7 +4,7 @@ import {
   deleteUnusedAttachments,
   findNextPurgeTime,
   listPurgedAttachmentNames,
-  runScheduledPurge,
+  purgeExpiredRecordsInBatches,
 } from '@covey/storage';
 import { millisecondsInHour } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
@@ -28,16 +28,15 @@ export function PurgeScheduler(): null {
     let isCurrent = true;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    const purgeRecords = (): number | null => {
-      runScheduledPurge(store);
-      return findNextPurgeTime(store);
-    };
     const scheduleNextRun = (dueTime: number | null): void => {
       if (!isCurrent) return;
       const delayMs = Math.min(MAX_DELAY_MS, (dueTime ?? Infinity) - store.getNow().getTime());
       timer = setTimeout(() => setRunCount(runCount + 1), delayMs);
     };
-    void store.runWhenIdle(purgeRecords).catch(ignoreFailure).then(scheduleNextRun);
+    void purgeExpiredRecordsInBatches(store)
+      .then(() => store.runWhenIdle(() => findNextPurgeTime(store)))
+      .catch(ignoreFailure)
+      .then(scheduleNextRun);
     return () => {
       isCurrent = false;
       clearTimeout(timer);

@@ -13,14 +13,14 @@ import type { RecordDescription } from './useRecordDescription';
 const SYNC_NOTICE =
   'Your paired devices erase it when they next sync. Encrypted history stays on the relay until you choose “Delete my relay data” in Sync.';
 
-export interface DeletedRecordActions {
+interface DeletedRecordActions {
   restoreRecord: () => Promise<void>;
   confirmPurge: () => Promise<void>;
 }
 
 export function useDeletedRecordActions(
   record: DeletedRecord,
-  { kind, title, dependents }: RecordDescription,
+  { kind, title, dependentSummary }: RecordDescription,
 ): DeletedRecordActions {
   const navigation = useAppNavigation();
   const store = useRecordStore();
@@ -45,7 +45,8 @@ export function useDeletedRecordActions(
   };
 
   const confirmPurge = async (): Promise<void> => {
-    const subject = dependents === null ? `“${title}”` : `“${title}” and its ${dependents}`;
+    const subject =
+      dependentSummary === null ? `“${title}”` : `“${title}” and its ${dependentSummary}`;
     const warning = `${subject} will be erased. Nobody will be able to restore it.`;
     const isConfirmed = await requestConfirmation({
       title: 'Delete forever?',

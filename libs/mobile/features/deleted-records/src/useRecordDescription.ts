@@ -8,7 +8,7 @@ export interface RecordDescription {
   /** "Message in System · Atlas · Today, 10:04" */
   details: string;
   /** "3 messages", or null if nothing was deleted with the record. */
-  dependents: string | null;
+  dependentSummary: string | null;
 }
 
 export function useRecordDescription(record: DeletedRecord): RecordDescription {
@@ -17,7 +17,7 @@ export function useRecordDescription(record: DeletedRecord): RecordDescription {
   const kind = getRecordKind(record, useMemberTerm());
   const { name = '', channelName, memberName, time, dependentCount } = record;
 
-  const dependents =
+  const dependentSummary =
     kind.dependentNoun && dependentCount > 0
       ? formatCount(dependentCount, kind.dependentNoun)
       : null;
@@ -25,8 +25,8 @@ export function useRecordDescription(record: DeletedRecord): RecordDescription {
     channelName ? `${kind.label} in ${channelName}` : kind.label,
     memberName,
     time && formatDayAndTime(time, today),
-    dependents,
+    dependentSummary,
   ].filter(Boolean);
   const title = name === '' ? (details.shift() ?? kind.label) : name;
-  return { kind, title, details: details.join(' · '), dependents };
+  return { kind, title, details: details.join(' · '), dependentSummary };
 }

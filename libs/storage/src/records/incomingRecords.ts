@@ -1,10 +1,14 @@
 import { findConflictCopy, mergeRecord, type Note, type TypedRecord } from '@covey/domain';
 import isEqual from 'fast-deep-equal';
 import { enqueueTarget, removeOutboxEntry } from '../outbox/outboxEntries';
+import { restoreDependents } from './deletion';
 import type { RecordChange, RecordStore } from './RecordStore';
 import { encodeChangedColumns } from './rowCodec';
 
-/** Merges in memory. A note body that the merge discards is saved as a new note. */
+/**
+ * Returns the merged record without saving it. A note body that the merge discards is saved as a
+ * new note, and an edit that overrides a deletion restores the record's dependents.
+ */
 function mergeWithStored(store: RecordStore, { type, record }: TypedRecord): RecordChange {
   const previous = store.getRecordOrTombstone(type, record.id);
   if (previous === null) return { type, previous, current: record };
@@ -12,6 +16,7 @@ function mergeWithStored(store: RecordStore, { type, record }: TypedRecord): Rec
   const current = mergeRecord(previous, record);
   const copy = type === 'Note' ? findConflictCopy(previous as Note, record, current as Note) : null;
   if (copy !== null) mergeLocalRecord(store, { type: 'Note', record: copy });
+  if (previous.deleted && !current.deleted) restoreDependents(store, type, previous);
   return { type, previous, current };
 }
 

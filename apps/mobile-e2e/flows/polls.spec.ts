@@ -100,6 +100,20 @@ test('deselects the voter and hides the results after the screen is left', async
   await expect(app.getByRole('listitem')).toHaveCount(0);
 });
 
+test('discards a draft when the app is backgrounded with the voter picker open', async ({
+  app,
+}) => {
+  await saveAndOpenPoll(app);
+  await app.getByRole('radio', 'Soup').click();
+  await app.pressButton('Choose who’s voting');
+
+  await app.setForeground(false);
+  await app.setForeground(true);
+  await app.getByRole('dialog').getByRole('radio', { name: /^Bee/ }).click();
+
+  await expect(app.getByRole('button', 'Vote as Bee')).toBeDisabled();
+});
+
 test('edits a poll until it has a vote', async ({ app }) => {
   await saveAndOpenPoll(app);
   await runPollAction(app, 'Edit poll');

@@ -7,11 +7,14 @@ export const MIN_POLL_OPTION_COUNT = 2;
 export const MAX_POLL_OPTION_COUNT = 10;
 export const MAX_POLL_OPTION_LENGTH = 100;
 
-function findOptionProblem(labels: readonly string[], label: string, index: number): string | null {
-  if (label !== '')
-    return labels.indexOf(label) < index ? 'This option is already in the list.' : null;
-  const hasEnoughOptions = labels.filter((other) => other !== '').length >= MIN_POLL_OPTION_COUNT;
-  return hasEnoughOptions || index >= MIN_POLL_OPTION_COUNT ? null : 'Enter an option.';
+function getOptionError(labels: readonly string[], label: string, index: number): string | null {
+  if (label !== '') {
+    const isDuplicate = labels.indexOf(label) < index;
+    return isDuplicate ? 'This option is already in the list.' : null;
+  }
+  const nonBlankCount = labels.filter((otherLabel) => otherLabel !== '').length;
+  const isRequired = nonBlankCount < MIN_POLL_OPTION_COUNT && index < MIN_POLL_OPTION_COUNT;
+  return isRequired ? 'Enter an option.' : null;
 }
 
 /** Blank options are dropped as long as two others remain. */
@@ -22,7 +25,7 @@ const optionsSchema = z
   .superRefine((options, context) => {
     const labels = options.map(({ label }) => label.toLowerCase());
     for (const [index, label] of labels.entries()) {
-      const message = findOptionProblem(labels, label, index);
+      const message = getOptionError(labels, label, index);
       if (message !== null) context.addIssue({ code: 'custom', path: [index, 'label'], message });
     }
   })

@@ -3,7 +3,7 @@ import { deriveId, type Poll } from '../records';
 import { ValidationError } from '../validation';
 import { isPollClosed } from './pollStatus';
 
-export interface Ballot {
+interface Ballot {
   voter: Pick<MemberSummary, 'archived' | 'isCustomFront' | 'deleted'>;
   optionIds: readonly string[];
 }

@@ -34,22 +34,29 @@ function assignOptionIds(
   }));
 }
 
+/** Returns the fields that, together with an option's label, determine what a vote means. */
+function getVotingTerms({ question, multi, anonymous }: PollInput): Partial<FieldsOf<'Poll'>> {
+  return { question, multi, anonymous };
+}
+
 /**
- * Another device can hold a vote that has not synced yet. New option ids keep that vote from
- * counting for a reworded option or under other voting rules, where an anonymous vote would appear
- * with its voter's name.
+ * Another device can hold a vote that has not synced yet. An option therefore keeps its id only if
+ * its label and the voting terms are unchanged. The terms are written with the options, under one
+ * clock, so that no merge pairs the options of an anonymous poll with `anonymous: false`.
  */
-function buildEditedOptions(
+function updateBallotFields(
   store: RecordStore,
   poll: Poll,
   values: PollInput,
   baseline: PollInput,
-): PollOption[] {
-  const areRulesChanged =
-    values.anonymous !== baseline.anonymous || values.multi !== baseline.multi;
-  if (areRulesChanged) return assignOptionIds(store, values.options);
-  if (isEqual(values.options, baseline.options)) return poll.options;
-  return assignOptionIds(store, values.options, poll.options);
+): void {
+  const terms = getVotingTerms(values);
+  if (isEqual(terms, getVotingTerms(baseline)) && isEqual(values.options, baseline.options)) return;
+
+  const reusableOptions = isEqual(terms, getVotingTerms(poll)) ? poll.options : [];
+  const options = assignOptionIds(store, values.options, reusableOptions);
+  // With an empty baseline, the unchanged fields also get the new clock.
+  store.updateRecord('Poll', poll.id, { ...terms, options }, {});
 }
 
 export function createPoll(store: RecordStore, input: PollInput): Poll {
@@ -59,6 +66,7 @@ export function createPoll(store: RecordStore, input: PollInput): Poll {
   return store.createRecord('Poll', { ...values, options, closedAt: null });
 }
 
+/** A change to the expiry also reopens a poll that was closed early. */
 export function updatePoll(
   store: RecordStore,
   pollId: string,
@@ -70,16 +78,14 @@ export function updatePoll(
     throw new ValidationError('Someone has voted, so this poll can’t be edited any more.');
   }
   const values = parseInput(pollInputSchema, input);
-  if (values.expiresAt !== baseline.expiresAt) {
-    assertPollExpiryIsFuture(values.expiresAt, store.getNow());
-  }
-  const options = buildEditedOptions(store, poll, values, baseline);
-  return store.updateRecord(
-    'Poll',
-    pollId,
-    { ...values, options },
-    { ...baseline, options: poll.options },
-  );
+  const isExpiryChanged = values.expiresAt !== baseline.expiresAt;
+  if (isExpiryChanged) assertPollExpiryIsFuture(values.expiresAt, store.getNow());
+  const closingFields = isExpiryChanged ? { expiresAt: values.expiresAt, closedAt: null } : {};
+
+  return store.runTransaction(() => {
+    updateBallotFields(store, poll, values, baseline);
+    return store.updateRecord('Poll', pollId, closingFields);
+  });
 }
 
 export function closePoll(store: RecordStore, pollId: string): void {

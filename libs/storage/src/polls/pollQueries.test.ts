@@ -25,7 +25,7 @@ describe('listOpenPollIds', () => {
     ]);
   });
 
-  it('leaves out a poll at the time of its expiry', () => {
+  it('excludes a poll at the time of its expiry', () => {
     expect(listOpenPollIds(store, new Date(NOON))).toEqual([expiringInEvening, withoutExpiry]);
   });
 });

@@ -12,7 +12,7 @@ export interface PollWithResults extends Poll {
   results: PollResults;
 }
 
-export function getPoll(reader: RecordReader, pollId: string): Poll | null {
+function getPoll(reader: RecordReader, pollId: string): Poll | null {
   return reader.getRecord('Poll', pollId);
 }
 
@@ -66,8 +66,12 @@ export function listClosedPollIds(reader: RecordReader, now: Date): string[] {
     .map(({ id }) => id);
 }
 
+export function findFirstOpenPoll(reader: RecordReader, now: Date): Poll | null {
+  const [pollId] = listOpenPollIds(reader, now);
+  return pollId === undefined ? null : getPoll(reader, pollId);
+}
+
 /** Returns when the next open poll expires, or null if none will. */
 export function getNextPollExpiry(reader: RecordReader, now: Date): string | null {
-  const [pollId] = listOpenPollIds(reader, now);
-  return pollId === undefined ? null : (getPoll(reader, pollId)?.expiresAt ?? null);
+  return findFirstOpenPoll(reader, now)?.expiresAt ?? null;
 }

@@ -46,7 +46,7 @@ export function OpenPollsSection(): React.JSX.Element {
           <ListRow
             {...ROW_APPEARANCE}
             title="Start a poll"
-            subtitle="Decide something together"
+            subtitle="Decide things together"
             onPress={() => navigation.navigate('PollForm')}
           />
         )}

@@ -15,7 +15,9 @@ export function formatPollStatus(poll: Poll, now: Date): string {
 
   const remainingMs = Date.parse(closingTime) - now.getTime();
   if (remainingMs <= millisecondsInMinute) return 'Closes within a minute';
-  return `Closes in ${formatApproximateDuration(remainingMs)}`;
+  // Without rounding, a poll that was just set to close in 1 day would show 23 h.
+  const roundedMs = Math.ceil(remainingMs / millisecondsInMinute) * millisecondsInMinute;
+  return `Closes in ${formatApproximateDuration(roundedMs)}`;
 }
 
 export function formatVoterCount({ voterCount }: PollResults): string {

@@ -32,9 +32,7 @@ export function BallotSection({ poll, voting }: { poll: Poll; voting: Voting }):
               >
                 <Row gap="md">
                   <CheckIndicator shape={optionRole} isChecked={isSelected} />
-                  <Stack isFlexible>
-                    <Text weight="medium">{label}</Text>
-                  </Stack>
+                  <Text weight="medium">{label}</Text>
                 </Row>
               </Touchable>
             );

@@ -29,11 +29,9 @@ function VoterList({ voterIds }: { voterIds: string[] }): React.JSX.Element {
           <MemberAvatar key={voter.id} member={voter} size={24} />
         ))}
       </Row>
-      <Stack isFlexible>
-        <Text variant="caption" tone="textSecondary">
-          {voters.map(({ name }) => name).join(', ')}
-        </Text>
-      </Stack>
+      <Text variant="caption" tone="textSecondary">
+        {voters.map(({ name }) => name).join(', ')}
+      </Text>
     </Row>
   );
 }
@@ -52,9 +50,7 @@ function OptionResultCard({ option, isVoted }: OptionResultCardProps): React.JSX
     <View accessible role="listitem" style={[cardStyles.card, isVoted && cardStyles.highlighted]}>
       <Row justify="space-between" isWrapping style={styles.heading}>
         <Row gap="sm" style={styles.label}>
-          <Text weight="semibold" style={styles.label}>
-            {option.label}
-          </Text>
+          <Text weight="semibold">{option.label}</Text>
           {isVoted && (
             <View role="img" aria-label="Your vote">
               <Icon icon={CircleCheck} size={18} tone="brand" />

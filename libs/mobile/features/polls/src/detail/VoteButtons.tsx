@@ -8,7 +8,7 @@ export function VoteButtons({ voting }: { voting: Voting }): React.JSX.Element {
   const { pickMember } = useMemberPicker();
   const voter = useOptionalMember(voting.voterId);
   // Each button is replaced by another, which would otherwise receive the second tap.
-  const runOnce = useDoubleTapGuard((handler: PressHandler) => handler());
+  const handlePress = useDoubleTapGuard((handler: PressHandler) => handler());
 
   const pickVoter = async (): Promise<void> => {
     const memberId = await pickMember({ title: VOTER_PICKER_TITLE });
@@ -17,10 +17,11 @@ export function VoteButtons({ voting }: { voting: Voting }): React.JSX.Element {
 
   if (voting.showsResults) {
     const label = voter === null ? 'Add or change a vote' : `Change ${voter.name}’s vote`;
-    return <Button label={label} variant="tonal" onPress={() => runOnce(voting.editVote)} />;
+    return <Button label={label} variant="tonal" onPress={() => handlePress(voting.editVote)} />;
   }
-  if (voter === null)
-    return <Button label="Choose who’s voting" onPress={() => runOnce(pickVoter)} />;
+  if (voter === null) {
+    return <Button label="Choose who’s voting" onPress={() => handlePress(pickVoter)} />;
+  }
 
   return (
     <Row gap="sm" align="stretch" isWrapping>
@@ -29,14 +30,14 @@ export function VoteButtons({ voting }: { voting: Voting }): React.JSX.Element {
           isFlexible
           label="Cancel"
           variant="tonal"
-          onPress={() => runOnce(voting.cancelEdit)}
+          onPress={() => handlePress(voting.cancelEdit)}
         />
       )}
       <Button
         isFlexible
         label={`Vote as ${voter.name}`}
         isDisabled={voting.selectedOptionIds.length === 0}
-        onPress={() => runOnce(voting.submitVote)}
+        onPress={() => handlePress(voting.submitVote)}
       />
     </Row>
   );

@@ -1,13 +1,13 @@
 import { listVotedOptionIds } from '@covey/domain';
 import { useDeviceServices, useForegroundEffect } from '@covey/mobile/core';
-import { useCommand } from '@covey/mobile/ui';
+import { useAnnouncement, useCommand } from '@covey/mobile/ui';
 import { castVote, type PollWithResults } from '@covey/storage';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 interface VotingState {
   voterId: string | null;
-  /** The options chosen but not yet submitted, or null if none was touched. */
+  /** The options chosen but not yet submitted, or null if the selection is unchanged. */
   draftOptionIds: string[] | null;
   hasSubmitted: boolean;
 }
@@ -31,7 +31,7 @@ function toggleId(ids: string[], toggledId: string): string[] {
   return ids.includes(toggledId) ? ids.filter((id) => id !== toggledId) : [...ids, toggledId];
 }
 
-/** The steps of voting on an open poll. No voter is ever preselected. */
+/** The state and actions of voting on an open poll. No voter is ever preselected. */
 export function useVoting(poll: PollWithResults): Voting {
   const runCommand = useCommand();
   const { haptics } = useDeviceServices();
@@ -41,6 +41,7 @@ export function useVoting(poll: PollWithResults): Voting {
   const resetState = useCallback(() => setState(INITIAL_STATE), []);
   useFocusEffect(useCallback(() => resetState, [resetState]));
   useForegroundEffect(resetState);
+  useAnnouncement(hasSubmitted ? 'Your vote is counted.' : undefined);
 
   const votedOptionIds = voterId === null ? [] : listVotedOptionIds(poll.results, voterId);
   // An edit from another device can remove a drafted option.
@@ -50,14 +51,16 @@ export function useVoting(poll: PollWithResults): Voting {
   const setDraft = (optionIds: string[] | null): void =>
     setState({ voterId, draftOptionIds: optionIds, hasSubmitted: false });
 
-  const selectVoter = (memberId: string): void => {
-    const keepsDraft = voterId === null || voterId === memberId;
-    setState({
-      voterId: memberId,
-      draftOptionIds: keepsDraft ? draftOptionIds : null,
-      hasSubmitted: false,
+  // A picker calls this later, and a draft that was reset in the meantime must not return.
+  const selectVoter = (memberId: string): void =>
+    setState((state) => {
+      const keepsDraft = state.voterId === null || state.voterId === memberId;
+      return {
+        voterId: memberId,
+        draftOptionIds: keepsDraft ? state.draftOptionIds : null,
+        hasSubmitted: false,
+      };
     });
-  };
 
   const submitVote = (): void => {
     if (voterId === null) return;

@@ -23,11 +23,9 @@ export function PollCard({ pollId, now }: { pollId: string; now: Date }): React.
           {outcome !== null && (
             <Row gap="sm">
               <Icon icon={Trophy} size={16} tone="brand" />
-              <Stack isFlexible>
-                <Text variant="bodySmall" weight="medium" tone="brand" numberOfLines={2}>
-                  {outcome}
-                </Text>
-              </Stack>
+              <Text variant="bodySmall" weight="medium" tone="brand" numberOfLines={2}>
+                {outcome}
+              </Text>
             </Row>
           )}
           <Row gap="xs" isWrapping>

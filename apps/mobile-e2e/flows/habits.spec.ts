@@ -68,6 +68,18 @@ test('corrects who did it and when', async ({ app }) => {
   await expect(app.getByText(/^Done by Cass at 0?7:30$/)).toBeVisible();
 });
 
+test('restores a cleared time with Undo', async ({ app }) => {
+  await app.getByRole('checkbox', 'Meds').click();
+  await app.pressButton(/^Meds/);
+  await app.pressButton('Friday 8 January, done');
+  await app.pressButton('Clear time');
+  await expect(app.getByRole('button', 'Today')).toBeVisible();
+
+  await app.pressButton('Undo');
+
+  await expect(app.getByRole('button', /^Today, 0?8:45$/)).toBeVisible();
+});
+
 test('shows no name or time for a past day', async ({ app }) => {
   await app.pressButton('Switch to Atlas');
   await app.pressButton(/^Meds/);

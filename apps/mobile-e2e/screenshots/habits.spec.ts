@@ -1,4 +1,4 @@
-import { openFeature } from '../support/dailySteps';
+import { openFeature, setDateTimeField } from '../support/dailySteps';
 import { expect, test } from '../support/fixtures';
 
 test('habits', async ({ app }) => {
@@ -14,6 +14,8 @@ test('habits', async ({ app }) => {
   await app.captureScreen('habits-detail');
   await app.pressButton('Friday 8 January, done');
   await app.captureScreen('habits-day-done');
+  await setDateTimeField(app, 'Time', '2027-01-08T20:00');
+  await app.captureScreen('habits-day-future-time');
   await app.pressButton('Mark as not done');
   await app.pressButton('Previous month');
   await app.captureScreen('habits-detail-undo');
@@ -48,6 +50,22 @@ test('first habit', async ({ app }) => {
   await app.page.clock.fastForward('24:00:00');
   await app.getByRole('checkbox', 'Take out the bins').click();
   await app.captureScreen('habits-all-done');
+});
+
+test('more habits than Home lists', async ({ app }) => {
+  await app.launchApp({ sample: 'extreme' });
+  await openFeature(app, 'Habits');
+  for (const name of ['Stretch', 'Drink water', 'Feed the cat']) {
+    await app.pressButton('New habit');
+    await app.fillField('Name', name);
+    await app.pressButton('Save');
+  }
+  await app.openTab('Home');
+  await app.getByRole('button', '1 more today').scrollIntoViewIfNeeded();
+  await app.captureScreen('home-habits-overflow');
+
+  await app.pressButton('1 more today');
+  await expect(app.getByRole('heading', 'Today · 9')).toBeVisible();
 });
 
 test.describe('in the United States', () => {

@@ -13,10 +13,10 @@ export function getHabitCompletionId(
 }
 
 /**
- * Returns the fronter that a completion is credited to: the first who is assigned to the habit, or
+ * Returns the `memberId` of a new completion: the first fronter who is assigned to the habit, or
  * else the first. A custom front is a state, so with only those the result is null.
  */
-export function selectCreditedMemberId(
+export function selectCompletionMemberId(
   fronters: readonly Pick<MemberSummary, 'id' | 'isCustomFront' | 'deleted'>[],
   assignedMemberIds: readonly string[],
 ): string | null {

@@ -42,7 +42,7 @@ function listCompletions(date = TODAY) {
 }
 
 describe('markHabitDone', () => {
-  it('credits today to the fronter at the current time', () => {
+  it('stores the fronter and the current time for today', () => {
     insertTestRecord(store, 'FrontSession', { memberId: atlas.id });
 
     markHabitDone(store, habit.id, TODAY);
@@ -134,6 +134,14 @@ describe('restoreDayCompletions', () => {
     restoreDayCompletions(store, [completion]);
 
     expect(listCompletions()).toMatchObject([{ memberId: atlas.id, completedAt: MORNING }]);
+  });
+
+  it('rejects a deleted habit', () => {
+    const completion = insertCompletion(atlas.id);
+    markHabitNotDone(store, habit.id, TODAY);
+    deleteRecord(store, 'Habit', habit.id);
+
+    expect(() => restoreDayCompletions(store, [completion])).toThrow('This habit was deleted.');
   });
 });
 

@@ -3,9 +3,11 @@ import {
   getHabitCompletionId,
   getLocalDate,
   getRecordFields,
-  selectCreditedMemberId,
+  parseHlc,
+  selectCompletionMemberId,
   ValidationError,
   type FieldsOf,
+  type Habit,
   type HabitCompletion,
 } from '@covey/domain';
 import { listFronterIds } from '../front';
@@ -16,6 +18,12 @@ import { getHabit, listDayCompletions } from './habitQueries';
 function createCompletion(store: RecordStore, fields: FieldsOf<'HabitCompletion'>): void {
   const id = getHabitCompletionId(fields.habitId, fields.date, fields.memberId);
   store.createRecord('HabitCompletion', fields, id);
+}
+
+function requireHabit(store: RecordStore, habitId: string): Habit {
+  const habit = getHabit(store, habitId);
+  if (habit === null) throw new ValidationError('This habit was deleted.');
+  return habit;
 }
 
 function requireCompletion(store: RecordStore, completionId: string): HabitCompletion {
@@ -31,8 +39,7 @@ function requireCompletion(store: RecordStore, completionId: string): HabitCompl
 export function markHabitDone(store: RecordStore, habitId: string, date: string): void {
   const now = store.getNow();
   const today = getLocalDate(now);
-  const habit = getHabit(store, habitId);
-  if (habit === null) throw new ValidationError('This habit was deleted.');
+  const habit = requireHabit(store, habitId);
   if (date > today) throw new ValidationError('That day hasn’t happened yet.');
   if (listDayCompletions(store, habitId, date).length > 0) return;
 
@@ -41,11 +48,11 @@ export function markHabitDone(store: RecordStore, habitId: string, date: string)
     return;
   }
   const fronters = getMemberSummaries(store, listFronterIds(store));
-  const memberId = selectCreditedMemberId(fronters, habit.assignedMemberIds);
+  const memberId = selectCompletionMemberId(fronters, habit.assignedMemberIds);
   createCompletion(store, { habitId, date, memberId, completedAt: now.toISOString() });
 }
 
-/** Deletes every completion of `date`, whoever it is credited to. */
+/** Deletes every completion of `date`, regardless of its `memberId`. */
 export function markHabitNotDone(store: RecordStore, habitId: string, date: string): void {
   store.runTransaction(() => {
     for (const { id } of listDayCompletions(store, habitId, date)) {
@@ -54,20 +61,32 @@ export function markHabitNotDone(store: RecordStore, habitId: string, date: stri
   });
 }
 
-/** Undoes `markHabitNotDone`. It replaces a later check, which would record the day twice. */
+/**
+ * Undoes `markHabitNotDone`. A later check on this device is replaced, because it would record the
+ * same event twice. A completion from another device is a separate event, and is kept.
+ */
 export function restoreDayCompletions(
   store: RecordStore,
   completions: readonly HabitCompletion[],
 ): void {
+  if (completions[0] === undefined) return;
+  const { habitId, date } = completions[0];
+  requireHabit(store, habitId);
+
   store.runTransaction(() => {
-    for (const { habitId, date } of completions) markHabitNotDone(store, habitId, date);
+    for (const { id, hlc } of listDayCompletions(store, habitId, date)) {
+      if (parseHlc(hlc).nodeId === store.nodeId) deleteRecord(store, 'HabitCompletion', id);
+    }
     for (const completion of completions) {
       createCompletion(store, getRecordFields<'HabitCompletion'>(completion));
     }
   });
 }
 
-/** The member is part of the id, so this replaces the record. The time is kept. */
+/**
+ * The member is part of the id, so this replaces the record and keeps its time. If `memberId` has
+ * a completion with the same time, as after corrections on two devices, the two become one.
+ */
 export function setCompletionMember(
   store: RecordStore,
   completionId: string,
@@ -77,7 +96,9 @@ export function setCompletionMember(
   if (completion.memberId === memberId) return;
 
   const { habitId, date, completedAt } = completion;
-  if (listDayCompletions(store, habitId, date).some((other) => other.memberId === memberId)) {
+  const existingId = getHabitCompletionId(habitId, date, memberId);
+  const existingCompletion = store.getRecord('HabitCompletion', existingId);
+  if (existingCompletion !== null && existingCompletion.completedAt !== completedAt) {
     throw new ValidationError('This day already has an entry for them.');
   }
   store.runTransaction(() => {

@@ -1,5 +1,5 @@
 import { habitInputSchema, parseInput, type Habit, type HabitInput } from '@covey/domain';
-import type { RecordStore } from '../records';
+import { restoreRecord, type RecordStore } from '../records';
 
 export function createHabit(store: RecordStore, input: HabitInput): Habit {
   return store.createRecord('Habit', parseInput(habitInputSchema, input));
@@ -11,5 +11,10 @@ export function updateHabit(
   input: HabitInput,
   baseline: HabitInput,
 ): Habit {
-  return store.updateRecord('Habit', habitId, parseInput(habitInputSchema, input), baseline);
+  const values = parseInput(habitInputSchema, input);
+  return store.runTransaction(() => {
+    // An edit alone would restore a habit that another device deleted, but not its completions.
+    restoreRecord(store, 'Habit', habitId);
+    return store.updateRecord('Habit', habitId, values, baseline);
+  });
 }

@@ -44,7 +44,7 @@ describe('calculateHabitProgress', () => {
 });
 
 describe('listRecentCompletions', () => {
-  it('returns the latest dates, whatever order they were marked in', () => {
+  it('returns the latest dates, regardless of insertion order', () => {
     const store = createTestStore();
     const { id } = insertTestRecord(store, 'Habit');
     for (const date of ['2027-01-07', FRIDAY, '2026-12-31']) markHabitDone(store, id, date);

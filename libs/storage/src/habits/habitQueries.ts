@@ -57,7 +57,7 @@ export function listRecentCompletions(
 
 /**
  * Returns the habits due on `date`, then the others, each in creation order. Completion does not
- * affect the order, so a second tap cannot land on a different habit.
+ * affect the order, so a second tap cannot toggle a different habit.
  */
 export function listDailyHabits(reader: RecordReader, date: string): DailyHabit[] {
   const completions = reader.findRecords('HabitCompletion', {

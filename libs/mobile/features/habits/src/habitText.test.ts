@@ -31,7 +31,7 @@ describe('formatCompletions', () => {
     { memberName: 'Atlas', time: null, expected: 'Done by Atlas' },
     { memberName: null, time: '8:45', expected: 'Done at 8:45' },
     { memberName: null, time: null, expected: 'Done' },
-  ])('leaves out what is unknown in "$expected"', ({ expected, ...completion }) => {
+  ])('omits null labels in "$expected"', ({ expected, ...completion }) => {
     expect(formatCompletions([completion])).toBe(expected);
   });
 

@@ -46,7 +46,7 @@ export function formatCompletionTime(
   return `${formatTime(completedAt)} (${formatDate(completedAt, 'dayMonth')})`;
 }
 
-/** "Done by Atlas at 8:45". A name or a time that is unknown is left out. */
+/** "Done by Atlas at 8:45". A null name or time is omitted. */
 export function formatCompletions(completions: readonly CompletionLabels[]): string {
   const details = completions
     .map(({ memberName, time }) =>

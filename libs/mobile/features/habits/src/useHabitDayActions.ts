@@ -9,8 +9,8 @@ import {
 } from '@covey/storage';
 
 interface HabitDayActions {
-  markDone: () => void;
-  markNotDone: () => void;
+  markDayDone: () => void;
+  markDayNotDone: () => void;
 }
 
 export function useHabitDayActions(habit: Habit, date: string): HabitDayActions {
@@ -19,12 +19,12 @@ export function useHabitDayActions(habit: Habit, date: string): HabitDayActions 
   const runCommand = useCommand();
   const showSnackbar = useShowSnackbar();
 
-  const markDone = (): void => {
+  const markDayDone = (): void => {
     if (!runCommand((store) => markHabitDone(store, habit.id, date))) return;
     haptics.playFeedback('success');
   };
 
-  const markNotDone = (): void => {
+  const markDayNotDone = (): void => {
     const completions = listDayCompletions(reader, habit.id, date);
     if (!runCommand((store) => markHabitNotDone(store, habit.id, date))) return;
     const restoreDay = (): boolean =>
@@ -35,5 +35,5 @@ export function useHabitDayActions(habit: Habit, date: string): HabitDayActions 
     });
   };
 
-  return { markDone, markNotDone };
+  return { markDayDone, markDayNotDone };
 }

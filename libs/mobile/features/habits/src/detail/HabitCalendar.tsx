@@ -13,7 +13,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { formatWeekday } from '../habitText';
 import { CalendarDay } from './CalendarDay';
 
@@ -45,24 +45,31 @@ export function HabitCalendar({ habit }: { habit: Habit }): React.JSX.Element {
   const monthRange = { gte: monthStart, lt: getMonthStart(monthStart, 1) };
   const completedDates = useLiveQuery(listCompletedDates, habit.id, monthRange);
 
+  const showMonth = (newOffset: number): void => {
+    setMonthOffset(newOffset);
+    AccessibilityInfo.announceForAccessibility(
+      formatDate(getMonthStart(today, newOffset), 'monthYear'),
+    );
+  };
+
   return (
     <Card hasPadding={false} style={styles.card}>
       <Row gap="sm">
-        <Text role="heading" aria-live="polite" variant="title" style={styles.title}>
+        <Text role="heading" variant="title" style={styles.title}>
           {formatDate(monthStart, 'monthYear')}
         </Text>
         <IconButton
           icon={ChevronLeft}
           label="Previous month"
           variant="plain"
-          onPress={() => setMonthOffset(monthOffset - 1)}
+          onPress={() => showMonth(monthOffset - 1)}
         />
         <IconButton
           icon={ChevronRight}
           label="Next month"
           variant="plain"
           isDisabled={monthOffset === 0}
-          onPress={() => setMonthOffset(monthOffset + 1)}
+          onPress={() => showMonth(monthOffset + 1)}
         />
       </Row>
       <WeekdayHeadings />

@@ -22,7 +22,7 @@ export function HabitFormScreen({ route }: ScreenProps<'HabitForm'>): React.JSX.
         control={control}
         name="name"
         label="Name"
-        placeholder="Morning meds, a short walk…"
+        placeholder="Meds, a short walk…"
         characterLimit={MAX_NAME_LENGTH}
         autoFocus={isNew}
         enterKeyHint="done"

@@ -4,9 +4,9 @@ import type { DailyHabit } from '@covey/storage';
 import { useHabitDayActions } from '../useHabitDayActions';
 
 export function HabitCheckbox({ habit }: { habit: DailyHabit }): React.JSX.Element {
-  const { markDone, markNotDone } = useHabitDayActions(habit, useToday());
+  const { markDayDone, markDayNotDone } = useHabitDayActions(habit, useToday());
   const isDone = habit.completions.length > 0;
-  const toggleCompletion = useDoubleTapGuard(isDone ? markNotDone : markDone);
+  const toggleCompletion = useDoubleTapGuard(isDone ? markDayNotDone : markDayDone);
 
   return (
     <Checkbox

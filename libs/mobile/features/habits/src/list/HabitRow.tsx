@@ -1,21 +1,25 @@
 import { useAppNavigation } from '@covey/mobile/core';
 import { ColorDot, ListRow, Stack } from '@covey/mobile/ui';
 import type { DailyHabit } from '@covey/storage';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useHabitDescription } from '../useHabitDescription';
 import { HabitCheckbox } from './HabitCheckbox';
 import { StreakBadge } from './StreakBadge';
 import { useCompletionText } from './useCompletionText';
 import { WeekStrip } from './WeekStrip';
 
+/** In a narrower window, or with larger text, the name needs the width of the chevron. */
+const MIN_WIDTH_WITH_CHEVRON = 360;
+
 export function HabitRow({ habit }: { habit: DailyHabit }): React.JSX.Element {
   const navigation = useAppNavigation();
   const description = useHabitDescription(habit);
+  const { width, fontScale } = useWindowDimensions();
   const rowProps = {
     title: habit.name,
     subtitle: useCompletionText(habit.completions) ?? description,
     trailing: <StreakBadge habit={habit} />,
-    hasChevron: true,
+    hasChevron: width / fontScale >= MIN_WIDTH_WITH_CHEVRON,
     onPress: () => navigation.navigate('HabitDetail', { habitId: habit.id }),
   };
 

@@ -3,7 +3,7 @@ import { useDateFormatter } from '@covey/mobile/core';
 import { useMembers } from '@covey/mobile/member-ui';
 import { formatCompletions, formatCompletionTime } from '../habitText';
 
-/** Says who completed a day and when, or returns null if `completions` is empty. */
+/** Formats the member and time of each completion, or returns null if `completions` is empty. */
 export function useCompletionText(completions: readonly HabitCompletion[]): string | null {
   const formatter = useDateFormatter();
   const members = useMembers(completions.flatMap(({ memberId }) => memberId ?? []));

@@ -36,7 +36,7 @@ describe('suggestSleepInterval', () => {
     );
   });
 
-  it('ends at the current minute before the usual end', () => {
+  it('ends at the current minute before the expected end', () => {
     expect(suggestSleepInterval([], new Date('2027-01-08T05:45:30'))).toEqual(
       buildLog('2027-01-07T23:00', '2027-01-08T05:45'),
     );

@@ -27,7 +27,7 @@ function shiftInterval(
 }
 
 /** Returns the night that ends on the date of `now`, at the clock times of the last logged night. */
-function getUsualNight(recentLogs: readonly SleepInterval[], now: Date): DateInterval {
+function getExpectedNight(recentLogs: readonly SleepInterval[], now: Date): DateInterval {
   const lastNight = recentLogs.find(
     (log) => (getSleepDurationMs(log) ?? 0) >= MIN_NIGHT_DURATION_MS,
   );
@@ -39,14 +39,14 @@ function getUsualNight(recentLogs: readonly SleepInterval[], now: Date): DateInt
 }
 
 /** A night that is more than half over ends at `now`. Until then, the previous night is the latest. */
-function getLatestNight(usualNight: DateInterval, now: Date): DateInterval {
-  const midpointMs = (usualNight.start.getTime() + usualNight.end.getTime()) / 2;
-  if (now.getTime() < midpointMs) return shiftInterval(usualNight, -1);
-  return { start: usualNight.start, end: getEarliestDate([usualNight.end, now]) };
+function getLatestNight(expectedNight: DateInterval, now: Date): DateInterval {
+  const midpointMs = (expectedNight.start.getTime() + expectedNight.end.getTime()) / 2;
+  if (now.getTime() < midpointMs) return shiftInterval(expectedNight, -1);
+  return { start: expectedNight.start, end: getEarliestDate([expectedNight.end, now]) };
 }
 
 /**
- * Returns the likeliest times of a new log: the latest night or, if that is already logged, a nap
+ * Returns the default times of a new log: the latest night or, if that is already logged, a nap
  * that has just ended. `recentLogs` is ordered newest first.
  */
 export function suggestSleepInterval(
@@ -54,7 +54,7 @@ export function suggestSleepInterval(
   now: Date,
 ): SleepInterval {
   const currentMinute = startOfMinute(now);
-  const night = getLatestNight(getUsualNight(recentLogs, now), currentMinute);
+  const night = getLatestNight(getExpectedNight(recentLogs, now), currentMinute);
   const nap = { start: subHours(currentMinute, NAP_HOUR_COUNT), end: currentMinute };
   const { start, end } = recentLogs.some((log) => areIntervalsOverlapping(log, night))
     ? nap

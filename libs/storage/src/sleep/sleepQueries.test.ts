@@ -34,7 +34,7 @@ describe('getSleepSummary', () => {
     expect(getSleepSummary(store, '2027-01-08').averageMs).toBe(6 * millisecondsInHour);
   });
 
-  it('leaves out a deleted log', () => {
+  it('excludes a deleted log', () => {
     deleteRecord(store, 'SleepLog', insertLog('2027-01-07T23:00', '2027-01-08T07:00').id);
 
     expect(getSleepSummary(store, '2027-01-08').averageMs).toBeNull();
@@ -42,7 +42,7 @@ describe('getSleepSummary', () => {
 });
 
 describe('findOverlappingSleepLog', () => {
-  it('finds another log that shares some time', () => {
+  it('finds another log that overlaps by one minute', () => {
     const night = insertLog('2027-01-07T23:00', '2027-01-08T07:00');
     const nap = insertLog('2027-01-08T06:59', '2027-01-08T09:00');
 

@@ -44,7 +44,7 @@ export function getSleepLogInput(
   return getRecordFields<'SleepLog'>(sleepLog);
 }
 
-/** Returns a log other than `excludedId` that shares some time with the interval, or null. */
+/** Returns a log other than `excludedId` that overlaps the interval, or null. */
 export function findOverlappingSleepLog(
   reader: RecordReader,
   { start, end }: SleepInterval,

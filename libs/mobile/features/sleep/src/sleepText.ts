@@ -3,9 +3,6 @@ import { formatDuration, parseTimeValue, type DateFormatter } from '@covey/mobil
 import type { Day } from 'date-fns';
 import { differenceInCalendarWeeks } from 'date-fns/differenceInCalendarWeeks';
 
-/** The names of qualities 1 to 5. */
-export const SLEEP_QUALITY_NAMES = ['Rough', 'Poor', 'Okay', 'Good', 'Great'];
-
 const RECENT_WEEK_TITLES = ['This week', 'Last week'];
 
 export function formatSleepDuration(interval: SleepInterval): string {

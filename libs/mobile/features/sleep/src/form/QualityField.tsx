@@ -1,5 +1,7 @@
 import { createStyles, Field, radius, Row, size, spacing, Text, Touchable } from '@covey/mobile/ui';
-import { SLEEP_QUALITY_NAMES } from '../sleepText';
+
+/** The names of qualities 1 to 5. */
+const SLEEP_QUALITY_NAMES = ['Rough', 'Poor', 'Okay', 'Good', 'Great'];
 
 interface QualityFieldProps {
   value: number;

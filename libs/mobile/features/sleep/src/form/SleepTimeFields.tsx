@@ -9,6 +9,7 @@ import {
   Row,
   Stack,
   Text,
+  useAnnouncement,
 } from '@covey/mobile/ui';
 import { findOverlappingSleepLog } from '@covey/storage';
 import Moon from 'lucide-react-native/icons/moon';
@@ -24,9 +25,7 @@ function DurationCard({ interval }: { interval: SleepInterval }): React.JSX.Elem
           <Text variant="overline" tone="textSecondary">
             Time asleep
           </Text>
-          <Text aria-live="polite" variant="title">
-            {formatSleepDuration(interval)}
-          </Text>
+          <Text variant="title">{formatSleepDuration(interval)}</Text>
         </Stack>
       </Row>
     </Card>
@@ -45,6 +44,11 @@ export function SleepTimeFields({ control, sleepLogId }: SleepTimeFieldsProps): 
   const { field: endField, fieldState: endState } = useController({ control, name: 'end' });
   const interval = { start: startField.value, end: endField.value };
   const overlappingLog = useLiveQuery(findOverlappingSleepLog, interval, sleepLogId);
+  const overlapWarning =
+    overlappingLog === null || getSleepDurationMs(interval) === null
+      ? undefined
+      : `Sleep from ${formatSleepTimes(overlappingLog, formatter)} is already logged. Time that overlaps counts once.`;
+  useAnnouncement(overlapWarning ?? `Time asleep: ${formatSleepDuration(interval)}`);
 
   return (
     <>
@@ -56,12 +60,7 @@ export function SleepTimeFields({ control, sleepLogId }: SleepTimeFieldsProps): 
         error={endState.error?.message}
         onChange={endField.onChange}
       />
-      {overlappingLog !== null && getSleepDurationMs(interval) !== null && (
-        <Notice
-          kind="warning"
-          message={`Sleep from ${formatSleepTimes(overlappingLog, formatter)} is already logged. Time that overlaps counts once.`}
-        />
-      )}
+      {overlapWarning !== undefined && <Notice kind="warning" message={overlapWarning} />}
     </>
   );
 }

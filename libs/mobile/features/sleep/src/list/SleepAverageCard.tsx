@@ -10,15 +10,15 @@ import { accentColors, BarChart, Card, Row, Stack, Text } from '@covey/mobile/ui
 import { getSleepSummary } from '@covey/storage';
 import { formatChartDescription } from '../sleepText';
 
-/** The first and the middle day. The last is labelled "Today". */
-const LABELLED_DAY_INDEXES = [0, SLEEP_AVERAGE_DAY_COUNT / 2 - 1];
+/** The first and the middle day. The last is labeled "Today". */
+const LABELED_DAY_INDEXES = [0, SLEEP_AVERAGE_DAY_COUNT / 2 - 1];
 
 export function SleepAverageCard(): React.JSX.Element {
   const formatter = useDateFormatter();
   const { days, loggedDayCount, averageMs } = useLiveQuery(getSleepSummary, useToday());
   const isPartlyLogged = loggedDayCount > 0 && loggedDayCount < days.length;
   const dateLabels = days
-    .filter((_, index) => LABELLED_DAY_INDEXES.includes(index))
+    .filter((_, index) => LABELED_DAY_INDEXES.includes(index))
     .map(({ date }) => formatter.formatDate(date, 'dayMonth'));
 
   return (

@@ -1,5 +1,6 @@
 import type { InMemoryReminderScheduler } from '../../fakes/InMemoryReminderScheduler';
 
+const BANNER_DURATION_MS = 15_000;
 const BANNER_STYLE = `
   position: fixed; inset: 8px 8px auto; padding: 16px; border: 0; border-radius: 16px;
   background: #334155; color: white; font: 15px system-ui; text-align: left; cursor: pointer`;
@@ -18,5 +19,6 @@ export function showDueReminders(reminders: InMemoryReminderScheduler): void {
       reminders.pressReminder(noteId);
     });
     document.body.append(banner);
+    setTimeout(() => banner.remove(), BANNER_DURATION_MS);
   }
 }

@@ -15,6 +15,7 @@ export * from './controls/ChipList';
 export * from './controls/IconButton';
 export * from './controls/SegmentedControl';
 export * from './controls/TextButton';
+export * from './controls/TransitionTapGuard';
 export * from './controls/useDoubleTapGuard';
 export * from './device/useAndroidBackHandler';
 export * from './device/useAnnouncement';

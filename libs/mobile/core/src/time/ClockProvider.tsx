@@ -4,16 +4,23 @@ import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { createRequiredContext } from '../createRequiredContext';
 import { useDeviceServices } from '../services/DeviceServicesContext';
 import { useRecordStore } from '../session/AppSessionContext';
+import { useQueryResult } from '../session/useQueryResult';
 import { useStableValue } from '../session/useStableValue';
 import { createDateFormatter, type DateFormatter } from './createDateFormatter';
+import { ObservableClock } from './ObservableClock';
 import { useForegroundEffect } from './useForegroundEffect';
 
-const [NowContext, useNow] = createRequiredContext<Date>('NowContext');
+const [ClockContext, useClock] = createRequiredContext<ObservableClock>('ClockContext');
 const [TodayContext, useToday] = createRequiredContext<string>('TodayContext');
 const [DateFormatterContext, useDateFormatter] =
   createRequiredContext<DateFormatter>('DateFormatterContext');
 
-export { useDateFormatter, useNow, useToday };
+export { useDateFormatter, useToday };
+
+/** Like a live query, it does not re-render a screen that is not focused. */
+export function useNow(): Date {
+  return useQueryResult(useClock());
+}
 
 /**
  * One timer for every elapsed-time label. `useNow` changes at each full minute, on return to the
@@ -22,31 +29,32 @@ export { useDateFormatter, useNow, useToday };
 export function ClockProvider({ children }: PropsWithChildren): React.JSX.Element {
   const { deviceInfo } = useDeviceServices();
   const { database, getNow } = useRecordStore();
-  const [now, setNow] = useState(getNow);
+  const [clock] = useState(() => new ObservableClock(getNow));
+  const now = useQueryResult(clock);
   const localeSettings = useStableValue(deviceInfo.getLocaleSettings());
   const dateFormatter = useMemo(() => createDateFormatter(localeSettings), [localeSettings]);
 
   useEffect(() => {
     const delayMs = millisecondsInMinute - (now.getTime() % millisecondsInMinute);
-    const timer = setTimeout(() => setNow(getNow()), delayMs);
+    const timer = setTimeout(clock.updateTime, delayMs);
     return () => clearTimeout(timer);
-  }, [now, getNow]);
+  }, [now, clock]);
 
   // Otherwise a session that started in the current minute would start after `now`.
   useEffect(
     () =>
       database.subscribeToChanges((changedTables) => {
-        if (changedTables.has('FrontSession')) setNow(getNow());
+        if (changedTables.has('FrontSession')) clock.updateTime();
       }),
-    [database, getNow],
+    [database, clock],
   );
 
-  useForegroundEffect(() => setNow(getNow()));
+  useForegroundEffect(clock.updateTime);
 
   return (
     <DateFormatterContext value={dateFormatter}>
       <TodayContext value={getLocalDate(now)}>
-        <NowContext value={now}>{children}</NowContext>
+        <ClockContext value={clock}>{children}</ClockContext>
       </TodayContext>
     </DateFormatterContext>
   );

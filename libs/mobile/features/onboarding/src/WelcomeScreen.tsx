@@ -2,6 +2,7 @@ import { useAppNavigation } from '@covey/mobile/core';
 import {
   accentColors,
   Button,
+  Divider,
   IconTile,
   Logo,
   Row,
@@ -44,6 +45,7 @@ export function WelcomeScreen(): React.JSX.Element {
     <Screen
       footer={
         <>
+          <Divider />
           <Text
             variant="caption"
             tone="textSecondary"
@@ -96,5 +98,5 @@ export function WelcomeScreen(): React.JSX.Element {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.sm, paddingTop: spacing.xxl },
-  scopeNote: { paddingBottom: spacing.sm },
+  scopeNote: { paddingVertical: spacing.sm },
 });

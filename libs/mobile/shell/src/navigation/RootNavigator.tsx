@@ -1,4 +1,5 @@
 import { useDeviceSetting } from '@covey/mobile/core';
+import { TransitionTapGuard } from '@covey/mobile/ui';
 import { NativeStack, StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 
@@ -10,6 +11,12 @@ export function RootNavigator(): React.JSX.Element {
     <StackNavigator
       initialRouteName={onboardedAt === null ? 'Welcome' : 'Tabs'}
       presentations={['tab', 'fullScreen', 'modal']}
+      layout={({ children, state }) => (
+        <>
+          {children}
+          <TransitionTapGuard key={state.routes[state.index]?.key} />
+        </>
+      )}
     >
       <NativeStack.Screen name="Tabs" component={TabNavigator} />
     </StackNavigator>

@@ -9,7 +9,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 type Presentation = ScreenDefinition<RouteName>['presentation'];
@@ -27,12 +27,14 @@ interface StackNavigatorProps {
   initialRouteName: RouteName;
   /** The stack registers every screen that has one of these presentations. */
   presentations: Presentation[];
+  layout?: ComponentProps<typeof NativeStack.Navigator>['layout'];
   children?: ReactNode;
 }
 
 export function StackNavigator({
   initialRouteName,
   presentations,
+  layout,
   children,
 }: StackNavigatorProps): React.JSX.Element {
   const motionOptions: NativeStackNavigationOptions = useReducedMotion()
@@ -46,6 +48,7 @@ export function StackNavigator({
   return (
     <NativeStack.Navigator
       initialRouteName={initialRouteName}
+      layout={layout}
       screenOptions={{ headerShown: false }}
     >
       {children}

@@ -51,7 +51,8 @@ export function SheetContent({
       role="dialog"
       aria-label={title}
       onAccessibilityEscape={onEscape}
-      style={[isTall ? styles.tall : { maxHeight }, { paddingBottom }]}
+      // The parent has no height until it is measured, and an unbounded list would mount every row.
+      style={[isTall && styles.tall, { maxHeight, paddingBottom }]}
     >
       <Stack gap="sm" style={styles.header}>
         <Text role="heading" variant="title" numberOfLines={3}>

@@ -8,6 +8,7 @@ import {
   type ReactElement,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { TransitionTapGuard } from '../controls/TransitionTapGuard';
 import {
   IsCoveredContext,
   OpenSheetContext,
@@ -55,8 +56,7 @@ function SheetHost({ entry: { element, removeEntry } }: { entry: SheetEntry }): 
   return (
     <SheetStateContext value={sheetState}>
       {element}
-      {/* Intercepts the second tap of a double tap. */}
-      {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      <TransitionTapGuard key={isClosing ? 'closing' : 'opening'} />
     </SheetStateContext>
   );
 }

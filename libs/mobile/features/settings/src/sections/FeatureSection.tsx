@@ -1,7 +1,7 @@
 import type { SystemFeature } from '@covey/domain';
-import { useDeviceSetting, useIsFeatureEnabled } from '@covey/mobile/core';
+import { useDeviceSetting, useIsFeatureEnabled, useLiveQuery } from '@covey/mobile/core';
 import { ListCard, Section, SwitchRow, useCommand, useConfirmation } from '@covey/mobile/ui';
-import { setFeatureEnabled } from '@covey/storage';
+import { getSyncState, setFeatureEnabled } from '@covey/storage';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ImagePlay from 'lucide-react-native/icons/image-play';
@@ -39,11 +39,13 @@ function SystemFeatureRow({ feature, ...rowProps }: SystemFeatureRowProps): Reac
 
 function SyncFeatureRow(): React.JSX.Element {
   const [isEnabled, setIsEnabled] = useDeviceSetting('isSyncFeatureEnabled');
+  const enabledSubtitle =
+    useLiveQuery(getSyncState) === null ? 'Not set up. Nothing is sent.' : null;
 
   return (
     <SwitchRow
       title="Sync"
-      subtitle={isEnabled ? null : 'Nothing is sent or received.'}
+      subtitle={isEnabled ? enabledSubtitle : 'Nothing is sent or received.'}
       icon={RefreshCw}
       isChecked={isEnabled}
       onChange={setIsEnabled}

@@ -8,6 +8,11 @@ import { createPreviewServices } from './services/createPreviewServices';
 
 const MIN_FRAMED_WINDOW_WIDTH = 700;
 
+// React Navigation hides a covered screen with `display: none`. A list there would measure every row
+// as 0 px and mount them all, so the screen keeps its layout, as it does on a phone.
+const COVERED_SCREEN_CSS =
+  '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }';
+
 const launchUrl = new URL(location.href);
 
 // A sample replaces the device's data, so a reload must not load it again.
@@ -25,6 +30,9 @@ async function startApp(): Promise<void> {
 }
 
 document.title = 'Covey preview';
+document.head.append(
+  Object.assign(document.createElement('style'), { textContent: COVERED_SCREEN_CSS }),
+);
 removeSampleParameter();
 if (innerWidth < MIN_FRAMED_WINDOW_WIDTH) void startApp();
 else registerRootComponent(() => <PreviewFrame appUrl={launchUrl.href} />);

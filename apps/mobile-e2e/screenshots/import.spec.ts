@@ -12,6 +12,7 @@ import {
   confirmImport,
   openImport,
   SIMPLY_PLURAL_EXPORT,
+  STALE_FRONT_EXPORT,
   suspendFileOperation,
 } from '../support/importSteps';
 
@@ -88,6 +89,19 @@ test('import of unusual files', async ({ app }) => {
   await suspendFileOperation(app, 'getFileSize');
   await chooseImportFile(app, SIMPLY_PLURAL_EXPORT, 'Change file');
   await captureStep(app, 'Reading your file', 'import-reading');
+});
+
+test('import of a stale session, with polls disabled', async ({ app }) => {
+  await app.pressButton('Back');
+  await app.pressButton('Settings');
+  await app.getByRole('switch', /^Polls/).click();
+  await app.pressButton('Back');
+  await openImport(app);
+  await chooseImportFile(app, { ...STALE_FRONT_EXPORT, polls: [{ _id: 'poll', name: 'Walk?' }] });
+  await expect(app.getByText(/turn on polls/)).toBeVisible();
+  await app.captureScreen('import-disabled-feature');
+  await app.pressButton('Import');
+  await captureStep(app, 'End the last front?', 'import-stale-front');
 });
 
 test('export', async ({ app }) => {

@@ -19,10 +19,13 @@ export const SIMPLY_PLURAL_EXPORT = buildSimplyPluralExport({
   frontHistory: [
     { ...buildFrontRow('ash', 9, 11), customStatus: 'Market day' },
     buildFrontRow('bo', 13, 11),
-    buildFrontRow('ash', 13),
   ],
   notes: [{ _id: 'note', title: 'Bus times', note: 'Number 12', date: getFixtureTime(15) }],
   ...buildChatCollections([{ message: 'Who moved the teapot?' }]),
+});
+
+export const STALE_FRONT_EXPORT = buildSimplyPluralExport({
+  frontHistory: [buildFrontRow('ash', 13)],
 });
 
 export const AVATAR_ZIP = buildZip({ 'ash.png': PNG_BYTES });

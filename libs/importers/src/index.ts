@@ -1,7 +1,11 @@
 export * from './export/exportPluralPort';
 export * from './files/readImportFile';
-export { DEFAULT_IMPORT_CHOICES, type ImportChoices } from './normalizer/NormalizerContext';
-export type { ImportCountKey, ImportReport } from './report/ReportBuilder';
+export {
+  DEFAULT_IMPORT_CHOICES,
+  type ImportChoices,
+  type StaleFront,
+} from './normalizer/NormalizerContext';
+export type { ImportReport } from './report/ReportBuilder';
 export type { ImportWarning } from './report/WarningCounter';
 export * from './source/ImportSource';
 export * from './writer/applyImport';

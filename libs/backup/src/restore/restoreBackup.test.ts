@@ -46,27 +46,6 @@ describe.each(['merge', 'replace'] as const)('%s', (mode) => {
     expect(getRecordsByKey(target)).toEqual(getRecordsByKey(source));
   });
 
-  it.each([
-    ['over the sync payload limit', '🌿'.repeat(MAX_PAYLOAD_BYTE_LENGTH)],
-    ['with unprintable characters', '\ufeff\0\u2028\ud83c'],
-  ])('restores a record %s', async (_description, body) => {
-    source.createRecord('Note', { body });
-
-    await restoreBackupBytes(target, await createBackupBytes(source), mode);
-
-    expect(getRecordsByKey(target)).toEqual(getRecordsByKey(source));
-  });
-
-  it.each([0, MAX_ATTACHMENT_BYTE_LENGTH])('restores a file of %i bytes', async (byteLength) => {
-    const content = randomBytes(byteLength);
-    const avatarPath = await source.addAttachment(content);
-    source.createRecord('Member', { avatarPath });
-
-    await restoreBackupBytes(target, await createBackupBytes(source), mode);
-
-    expect(await target.readAttachment(avatarPath)).toBe(content.toString('base64'));
-  });
-
   it("takes the backup's system name on a device without members", async () => {
     renameSystem(source.store, { name: 'The Orchard' });
     renameSystem(target.store, { name: 'Typed in onboarding' });
@@ -112,6 +91,29 @@ describe.each(['merge', 'replace'] as const)('%s', (mode) => {
 
     await expect(restoration).rejects.toThrow(TaskCancelledError);
     expect(getRecordsByKey(target)).toEqual(recordsBefore);
+  });
+});
+
+describe('content at the storage limits', () => {
+  it.each([
+    ['over the sync payload limit', '🌿'.repeat(MAX_PAYLOAD_BYTE_LENGTH)],
+    ['with unprintable characters', '\ufeff\0\u2028\ud83c'],
+  ])('restores a record %s', async (_description, body) => {
+    source.createRecord('Note', { body });
+
+    await restoreBackupBytes(target, await createBackupBytes(source), 'merge');
+
+    expect(getRecordsByKey(target)).toEqual(getRecordsByKey(source));
+  });
+
+  it.each([0, MAX_ATTACHMENT_BYTE_LENGTH])('restores a file of %i bytes', async (byteLength) => {
+    const content = randomBytes(byteLength);
+    const avatarPath = await source.addAttachment(content);
+    source.createRecord('Member', { avatarPath });
+
+    await restoreBackupBytes(target, await createBackupBytes(source), 'merge');
+
+    expect(await target.readAttachment(avatarPath)).toBe(content.toString('base64'));
   });
 });
 

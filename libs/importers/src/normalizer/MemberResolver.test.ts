@@ -7,7 +7,7 @@ import {
   getFixtureTimestamp,
   PNG_BYTES,
 } from '@covey/test/importers/exportFixtures';
-import { TestImporter } from '@covey/test/importers/TestImporter';
+import { getWarningCounts, TestImporter } from '@covey/test/importers/TestImporter';
 
 let importer;
 
@@ -64,6 +64,18 @@ it('never matches by name', async () => {
   await importFiles(buildSimplyPluralExport(), buildPluralKitExport());
 
   expect(importer.listMemberNames()).toEqual(['Ash', 'Ash', 'Bo', 'Bo']);
+});
+
+it('counts a repeated name only if it gets a second profile', async () => {
+  const members = [
+    { _id: 'ash', name: 'Ash', pkId: 'aaaaa' },
+    { _id: 'bo', name: 'bo' },
+  ];
+  await importFiles(buildSimplyPluralExport({ members }));
+
+  const report = await importer.importFile(buildPluralKitExport());
+
+  expect(getWarningCounts(report)).toEqual({ repeatedName: 1 });
 });
 
 it('does not combine two members of one file who share a pkId', async () => {

@@ -107,7 +107,19 @@ function preserveDifferingTexts(
   });
 }
 
+/** Counts the new members who have the name of a stored one. */
+function countRepeatedNames({ data, members, reader }: NormalizerContext): number {
+  const storedRows = reader.findRows('Member', { select: ['name'] });
+  const storedNames = new Set(storedRows.map(({ name }) => name.toLowerCase()));
+  return data.members.filter(
+    ({ id }) =>
+      storedNames.has(members.getName(id).toLowerCase()) &&
+      reader.getRow('Member', members.resolveId(id), []) === null,
+  ).length;
+}
+
 export function* normalizeMembers(context: NormalizerContext): Generator<ImportRecord> {
+  context.warnings.addWarning('repeatedName', countRepeatedNames(context));
   const fields = resolveFields(context);
   const [lastField] = context.reader.findRows('CustomFieldDef', {
     orderBy: { order: 'desc' },

@@ -7,7 +7,7 @@ import type { ImportWarning } from './WarningCounter';
 const ENCRYPTED_SAMPLE_COUNT = 3;
 
 /** `Member` counts the members who are not custom fronts. */
-export type ImportCountKey = RecordType | 'CustomFront' | 'Attachment';
+type ImportCountKey = RecordType | 'CustomFront' | 'Attachment';
 
 /** What an import did, or in a preview what it would do. */
 export interface ImportReport {

@@ -14,6 +14,10 @@ function defineOmission(title: string, detail: string): WarningText {
 
 /** What users read about each repair and omission, in display order. */
 export const WARNING_TEXTS = {
+  repeatedName: defineRepair(
+    'Names that are already in Covey',
+    'Each gets a second profile, because Covey never combines by name.',
+  ),
   deletedMember: defineRepair(
     'Profiles deleted in the other app',
     'Their fronts, messages and votes are kept without a name.',

@@ -40,7 +40,7 @@ describe('createRecord', () => {
     expect(() => store.createRecord('Member', fields)).toThrow('avatarPath');
   });
 
-  it('revives a tombstone that has the same id', () => {
+  it('overwrites a tombstone that has the same id', () => {
     deleteRecordForever(store, 'Member', member.id);
 
     store.createRecord('Member', { ...BLANK_FIELDS.Member, name: 'Juno' }, member.id);
@@ -138,5 +138,13 @@ describe('runBulkTransaction', () => {
     });
 
     expect(await store.runWhenIdle(() => store.getRecord('Member', member.id).name)).toBe('Atlas');
+  });
+});
+
+describe('updateRecordAutomatically', () => {
+  it('refuses a value that a backup or another device could not read', () => {
+    expect(() => store.updateRecordAutomatically('Member', member.id, { color: 'red' })).toThrow(
+      'color',
+    );
   });
 });

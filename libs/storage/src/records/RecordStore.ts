@@ -58,7 +58,7 @@ export class RecordStore extends RecordReader {
   createRecord<Type extends RecordType>(
     type: Type,
     fields: FieldsOf<Type>,
-    id: string = this.generateId(),
+    id = this.generateId(),
   ): RecordOf<Type> {
     const context = this.getWriteContext();
     const previous = this.getRecordOrTombstone(type, id);
@@ -100,8 +100,9 @@ export class RecordStore extends RecordReader {
     values: Partial<FieldsOf<Type>>,
   ): void {
     const previous = this.requireRecordOrTombstone(type, id);
-    const current = applyAutomaticEdit<Type>(previous, values);
-    if (current !== previous) this.saveChange({ type, previous, current });
+    const edited = applyAutomaticEdit<Type>(previous, values);
+    if (edited !== previous)
+      this.saveChange({ type, previous, current: parseRecord(type, edited) });
   }
 
   /** Stores a record that already has its clocks, and queues it for the other devices. */

@@ -1,6 +1,5 @@
-import { formatList, useDateFormatter } from '@covey/mobile/core';
+import { formatList } from '@covey/mobile/core';
 import { accentColors, ListCard, ListRow, Section, SwitchRow, Text } from '@covey/mobile/ui';
-import Clock from 'lucide-react-native/icons/clock';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Merge from 'lucide-react-native/icons/merge';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -13,10 +12,9 @@ export function ChoicesSection({
   changeChoices,
   addAvatars,
 }: AdjustablePreview): React.JSX.Element | null {
-  const { formatDate } = useDateFormatter();
-  const { matchedMemberNames, staleFront, encryptedMessageSamples } = report;
+  const { matchedMemberNames, encryptedMessageSamples } = report;
   const isSimplyPlural = source.format === 'simply-plural';
-  if (!isSimplyPlural && matchedMemberNames.length === 0 && staleFront === null) return null;
+  if (!isSimplyPlural && matchedMemberNames.length === 0) return null;
 
   return (
     <Section title="Your choice">
@@ -44,17 +42,6 @@ export function ChoicesSection({
             isChecked={choices.combinesMatchedMembers}
             isDisabled={isUpdating}
             onChange={(combinesMatchedMembers) => changeChoices({ combinesMatchedMembers })}
-          />
-        )}
-        {staleFront !== null && (
-          <SwitchRow
-            title="End the last front"
-            subtitle={`This file leaves ${formatList(staleFront.memberNames)} fronting. Turn this on so that the time since ${formatDate(staleFront.endTime, 'long')} doesn’t count.`}
-            icon={Clock}
-            iconColor={accentColors.amber}
-            isChecked={choices.endsStaleSessions}
-            isDisabled={isUpdating}
-            onChange={(endsStaleSessions) => changeChoices({ endsStaleSessions })}
           />
         )}
         {encryptedMessageSamples.length > 0 && (

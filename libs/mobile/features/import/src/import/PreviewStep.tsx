@@ -1,9 +1,19 @@
 import type { ImportPreview } from '@covey/importers';
 import { useFinishSetupFlow } from '@covey/mobile/core';
-import { Button, Notice, Screen, ScrollContent, TextButton } from '@covey/mobile/ui';
+import {
+  Button,
+  Notice,
+  Screen,
+  ScrollContent,
+  TextButton,
+  useAction,
+  useSheetResult,
+} from '@covey/mobile/ui';
 import Import from 'lucide-react-native/icons/import';
 import { ChoicesSection } from './ChoicesSection';
 import { ContentsCard } from './ContentsCard';
+import { DisabledFeatureNotice } from './DisabledFeatureNotice';
+import { StaleFrontSheet } from './StaleFrontSheet';
 import { useAdjustablePreview } from './useAdjustablePreview';
 import { WarningSection } from './WarningSection';
 
@@ -21,9 +31,20 @@ export function PreviewStep({
   onChooseFile,
 }: PreviewStepProps): React.JSX.Element {
   const finishFlow = useFinishSetupFlow();
+  const requestResult = useSheetResult();
   const adjustablePreview = useAdjustablePreview(initialPreview);
   const { preview, isUpdating } = adjustablePreview;
-  const { source, report } = preview;
+  const { source, choices, report } = preview;
+
+  const [confirmImport] = useAction(async () => {
+    const { staleFront } = report;
+    if (staleFront === null) return onImport(preview);
+    const endsStaleSessions = await requestResult<boolean>((onAnswer) => (
+      <StaleFrontSheet staleFront={staleFront} onAnswer={onAnswer} />
+    ));
+    if (endsStaleSessions === null) return;
+    onImport({ ...preview, choices: { ...choices, endsStaleSessions } });
+  });
 
   return (
     <Screen
@@ -31,12 +52,7 @@ export function PreviewStep({
       navigationActions={<TextButton label="Change file" onPress={onChooseFile} />}
       footer={
         report.hasChanges ? (
-          <Button
-            label="Import"
-            icon={Import}
-            isLoading={isUpdating}
-            onPress={() => onImport(preview)}
-          />
+          <Button label="Import" icon={Import} isLoading={isUpdating} onPress={confirmImport} />
         ) : (
           <Button label="Done" isLoading={isUpdating} onPress={finishFlow} />
         )
@@ -45,6 +61,7 @@ export function PreviewStep({
       <ScrollContent>
         {errorMessage !== null && <Notice kind="error" message={errorMessage} />}
         <ContentsCard source={source} report={report} />
+        <DisabledFeatureNotice addedCounts={report.addedCounts} />
         <ChoicesSection {...adjustablePreview} />
         {report.hasChanges && (
           <WarningSection title="Adjusted to fit" kind="repaired" warnings={report.warnings} />

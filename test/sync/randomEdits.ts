@@ -5,6 +5,7 @@ import {
   INCLUDE_DELETED,
   purgeExpiredRecords,
   restoreRecord,
+  type RecordStore,
 } from '@covey/storage';
 import type { TestDevice } from './TestDevice';
 
@@ -23,7 +24,7 @@ function editTarget<Type extends RecordType>(
   type: Type,
   applyEdit: (record: RecordOf<Type>) => unknown,
 ): void {
-  const records = device.store.findRecords(type, { where: INCLUDE_DELETED as object });
+  const records = device.store.findRecords(type, { where: INCLUDE_DELETED });
   const record = records[targetIndex % records.length];
   if (record !== undefined) applyEdit(record);
 }
@@ -37,7 +38,15 @@ function updateMember(
   );
 }
 
-/** The edits of a random schedule. Members are deleted and purged; notes and messages never are. */
+function createCommandEdit(
+  type: RecordType,
+  runCommand: (store: RecordStore, type: RecordType, id: string) => void,
+): (context: EditContext) => void {
+  return (context) =>
+    editTarget(context, type, ({ id }) => runCommand(context.device.store, type, id));
+}
+
+/** The edits of a random schedule. No edit deletes a text that is in `expectedTexts`. */
 export const RANDOM_EDITS = {
   renameSystem: ({ device, text }) =>
     device.store.updateRecord('System', SYSTEM_ID, { name: text }),
@@ -49,14 +58,20 @@ export const RANDOM_EDITS = {
     const avatarPath = await context.device.addAttachment(new TextEncoder().encode(context.text));
     updateMember(context, () => ({ avatarPath }));
   },
-  deleteMember: (context) =>
-    editTarget(context, 'Member', ({ id }) => deleteRecord(context.device.store, 'Member', id)),
-  deleteMemberForever: (context) =>
-    editTarget(context, 'Member', ({ id }) =>
-      deleteRecordForever(context.device.store, 'Member', id),
+  deleteMember: createCommandEdit('Member', deleteRecord),
+  deleteMemberForever: createCommandEdit('Member', deleteRecordForever),
+  restoreMember: createCommandEdit('Member', restoreRecord),
+  renameChannel: (context) =>
+    editTarget(context, 'Channel', ({ id }) =>
+      context.device.store.updateRecord('Channel', id, { name: context.text }),
     ),
-  restoreMember: (context) =>
-    editTarget(context, 'Member', ({ id }) => restoreRecord(context.device.store, 'Member', id)),
+  sendChannelMessage: (context) =>
+    editTarget(context, 'Channel', ({ id }) =>
+      context.device.createRecord('Message', { channelId: id, text: context.text }),
+    ),
+  deleteChannel: createCommandEdit('Channel', deleteRecord),
+  deleteChannelForever: createCommandEdit('Channel', deleteRecordForever),
+  restoreChannel: createCommandEdit('Channel', restoreRecord),
   purgeRecords: ({ device }) => purgeExpiredRecords(device.store),
   sendMessage({ device, text, expectedTexts }): void {
     device.createRecord('Message', { text });

@@ -3,9 +3,15 @@ import {
   countPendingChanges,
   deleteRecord,
   deleteRecordForever,
+  leaveSyncGroup,
   TABLE_NAMES,
 } from '@covey/storage';
-import { createTestGroup, getRecordsByKey, runCycles } from '@covey/test/sync/createTestGroup';
+import {
+  copyMembership,
+  createTestGroup,
+  getRecordsByKey,
+  runCycles,
+} from '@covey/test/sync/createTestGroup';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 const YEAR_MS = 365 * millisecondsInDay;
@@ -45,6 +51,41 @@ describe('concurrent edits', () => {
       { title: 'Plan', body: 'text from B' },
       { title: 'Plan (other version)', body: 'text from A' },
     ]);
+    expect(getRecordsByKey(deviceB)).toEqual(getRecordsByKey(deviceA));
+  });
+
+  it('keeps the copy of a purged note when a device joins again and replays the conflict', async () => {
+    const { deviceA, deviceB } = await createTestGroup();
+    const { id } = deviceA.createRecord('Note', { body: 'original' });
+    await runCycles(deviceA, deviceB);
+    deviceA.store.updateRecord('Note', id, { body: 'text from A' });
+    deviceB.clock.advanceTime(millisecondsInHour);
+    deviceB.store.updateRecord('Note', id, { body: 'text from B' });
+    await runCycles(deviceA, deviceB);
+    deleteRecordForever(deviceB.store, 'Note', id);
+
+    await leaveSyncGroup(deviceB.store);
+    await copyMembership(deviceA, deviceB);
+    await runCycles(deviceB, deviceA);
+
+    expect(deviceA.store.findRecords('Note')).toMatchObject([{ body: 'text from A' }]);
+  });
+
+  it.each([
+    ['a text field', (text) => ({ name: text })],
+    ['a set element', (text) => ({ roles: [text] })],
+  ])('stops appending after edits with a lone surrogate in %s', async (_, buildValues) => {
+    const { relay, deviceA, deviceB } = await createTestGroup();
+    const { id } = deviceA.createRecord('Member', buildValues('Atlas \ud83c'));
+    await runCycles(deviceA, deviceB);
+    deviceA.store.updateRecord('Member', id, buildValues('Atlas \ud83d'));
+    deviceB.store.updateRecord('Member', id, buildValues('Atlas \udf32'));
+    await runCycles(deviceA, deviceB);
+    const envelopeCount = relay.envelopes.length;
+
+    await runCycles(deviceA, deviceB);
+
+    expect(relay.envelopes).toHaveLength(envelopeCount);
     expect(getRecordsByKey(deviceB)).toEqual(getRecordsByKey(deviceA));
   });
 

@@ -41,3 +41,11 @@ it('makes no copy of a body that the winner descends from', () => {
 
   expect(findCopy(PHONE_VERSION, descendant)).toBeNull();
 });
+
+it('hides the preview of the copy if the other version hid it', () => {
+  const edit = { values: { isPreviewHidden: true }, baseline: TABLET_VERSION };
+  const context = { nodeId: TABLET_NODE_ID, now: new Date(0) };
+  const hiddenVersion = applyUserEdit(TABLET_VERSION, edit, context);
+
+  expect(findCopy(PHONE_VERSION, hiddenVersion).isPreviewHidden).toBe(true);
+});

@@ -35,5 +35,7 @@ function isBodyLost(version: Note, merged: Note): boolean {
 /** Returns the copy that preserves a body which the merge of `local` and `remote` discarded. */
 export function findConflictCopy(local: Note, remote: Note, merged: Note): Note | null {
   const losingVersion = [local, remote].find((version) => isBodyLost(version, merged));
-  return losingVersion === undefined ? null : buildConflictCopy(losingVersion);
+  if (losingVersion === undefined) return null;
+  const isPreviewHidden = losingVersion.isPreviewHidden || merged.isPreviewHidden;
+  return buildConflictCopy({ ...losingVersion, isPreviewHidden });
 }

@@ -94,8 +94,9 @@ export function applyRecreation<Type extends RecordType>(
 export function applyAutomaticEdit<Type extends RecordType>(
   record: RecordOf<Type>,
   values: Partial<FieldsOf<Type>>,
+  baseline?: Partial<FieldsOf<Type>>,
 ): RecordOf<Type> {
-  const changes = findChangedRegisters(values, record, ZERO_HLC);
+  const changes = findChangedRegisters(values, baseline ?? record, ZERO_HLC);
   for (const [key, register] of changes) {
     register.hlc = createAutomaticWriteHlc(record.fieldHlcs[key] ?? record.hlc);
   }

@@ -6,6 +6,7 @@ import {
   type RecordType,
 } from '@covey/domain';
 import type { Where } from '../database';
+import { restoreCustomFieldValues } from './customFieldValues';
 import { runWrites, type PendingWrite } from './pendingWrites';
 import { purgeRecord } from './purge';
 import { INCLUDE_DELETED, type RecordReader } from './RecordReader';
@@ -70,13 +71,16 @@ export function listDeleteWrites(store: RecordStore, type: RecordType, id: strin
   );
 }
 
+/** Lists the writes that restore what was deleted together with `parent`, under one `purgeAt`. */
 function listDependentRestoreWrites(
   store: RecordStore,
   parent: RecordReference,
   purgeAt: number | null,
+  restoreDependent: (dependent: RecordReference) => void,
 ): PendingWrite[] {
+  if (parent.type === 'CustomFieldDef') return [() => restoreCustomFieldValues(store, parent.id)];
   return listDependents(store, parent, { deleted: true, isRestorable: true, purgeAt }).map(
-    (target) => () => saveDeletionState(store, target, null),
+    (dependent) => () => restoreDependent(dependent),
   );
 }
 
@@ -87,9 +91,10 @@ export function listRestoreWrites(
 ): PendingWrite[] {
   const row = store.getRow(type, id, ['isRestorable', 'purgeAt']);
   if (row === null || !row.isRestorable) return [];
+  const restoreTarget = (target: RecordReference): void => saveDeletionState(store, target, null);
   return [
-    () => saveDeletionState(store, { type, id }, null),
-    ...listDependentRestoreWrites(store, { type, id }, row.purgeAt),
+    () => restoreTarget({ type, id }),
+    ...listDependentRestoreWrites(store, { type, id }, row.purgeAt, restoreTarget),
   ];
 }
 
@@ -115,7 +120,10 @@ export function restoreRecord(store: RecordStore, type: RecordType, id: string):
   runWrites(store, listRestoreWrites(store, type, id));
 }
 
-/** Restores the dependents that were deleted with `tombstone`, once a merge has overridden it. */
+/**
+ * Restores the dependents that were deleted with `tombstone`, once its record is live again. The
+ * writes are automatic: every device that replays the log repeats them, and a later deletion wins.
+ */
 export function restoreDependents(
   store: RecordStore,
   type: RecordType,
@@ -123,7 +131,11 @@ export function restoreDependents(
 ): void {
   const { id, purgeAt } = tombstone;
   if (purgeAt === null || purgeAt === EPOCH_TIMESTAMP) return;
-  runWrites(store, listDependentRestoreWrites(store, { type, id }, Date.parse(purgeAt)));
+  const values: Partial<RecordOf<RecordType>> = { deleted: false, purgeAt: null };
+  const writes = listDependentRestoreWrites(store, { type, id }, Date.parse(purgeAt), (dependent) =>
+    store.updateRecordAutomatically(dependent.type, dependent.id, values),
+  );
+  runWrites(store, writes);
 }
 
 /** Deletes a record and its dependents, and erases their content at once. */

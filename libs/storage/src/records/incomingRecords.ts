@@ -5,6 +5,13 @@ import { restoreDependents } from './deletion';
 import type { RecordChange, RecordStore } from './RecordStore';
 import { encodeChangedColumns } from './rowCodec';
 
+function saveConflictCopy(store: RecordStore, local: Note, remote: Note, merged: Note): void {
+  const copy = findConflictCopy(local, remote, merged);
+  // A replayed conflict would pass the note's later deletion on to a copy that the user kept.
+  if (copy === null || store.getRow('Note', copy.id, []) !== null) return;
+  store.saveChange({ type: 'Note', previous: null, current: copy });
+}
+
 /**
  * Returns the merged record without saving it. A note body that the merge discards is saved as a
  * new note, and an edit that overrides a deletion restores the record's dependents.
@@ -14,9 +21,9 @@ function mergeWithStored(store: RecordStore, { type, record }: TypedRecord): Rec
   if (previous === null) return { type, previous, current: record };
 
   const current = mergeRecord(previous, record);
-  const copy = type === 'Note' ? findConflictCopy(previous as Note, record, current as Note) : null;
-  if (copy !== null) mergeLocalRecord(store, { type: 'Note', record: copy });
-  if (previous.deleted && !current.deleted) restoreDependents(store, type, previous);
+  if (type === 'Note') saveConflictCopy(store, previous as Note, record, current as Note);
+  const tombstone = [previous, record].find(({ deleted }) => deleted);
+  if (tombstone !== undefined && !current.deleted) restoreDependents(store, type, tombstone);
   return { type, previous, current };
 }
 

@@ -1,12 +1,7 @@
-import {
-  applyAutomaticEdit,
-  applyPurge,
-  getAttachmentName,
-  messageDraftSchema,
-  type RecordType,
-} from '@covey/domain';
+import { applyPurge, getAttachmentName, messageDraftSchema, type RecordType } from '@covey/domain';
+import { eraseCustomFieldValues } from './customFieldValues';
 import { getDraftId, getLocalValue } from './localValues';
-import { INCLUDE_DELETED, type RecordReader } from './RecordReader';
+import type { RecordReader } from './RecordReader';
 import type { RecordStore } from './RecordStore';
 
 /** Each file of a purged record has a `LocalValue` row with this id prefix until it is deleted. */
@@ -36,14 +31,6 @@ export function getDraftAttachmentName(reader: RecordReader, channelId: string):
   const id = getDraftId('Channel', channelId);
   const draft = getLocalValue(reader, { table: 'Draft', id, schema: messageDraftSchema });
   return draft?.attachment && draft.attachment.kind !== 'gif' ? draft.attachment.path : null;
-}
-
-function eraseCustomFieldValues(store: RecordStore, fieldId: string): void {
-  const where = { customFields: { containsAll: [fieldId] }, ...INCLUDE_DELETED };
-  for (const member of store.findRecords('Member', { where })) {
-    const customFields = member.customFields.filter((field) => field.fieldId !== fieldId);
-    store.saveLocally('Member', applyAutomaticEdit<'Member'>(member, { customFields }));
-  }
 }
 
 /**

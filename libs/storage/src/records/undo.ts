@@ -5,7 +5,7 @@ import {
   mergeRecord,
   type RecordType,
 } from '@covey/domain';
-import { deleteRecordForever } from './deletion';
+import { deleteRecordForever, restoreDependents } from './deletion';
 import type { RecordChange, RecordStore } from './RecordStore';
 
 function revertChange(store: RecordStore, { type, previous, current }: RecordChange): void {
@@ -23,6 +23,7 @@ function revertChange(store: RecordStore, { type, previous, current }: RecordCha
       ? edited
       : applyDeletionState(edited, previous.purgeAt, context);
   store.saveChange({ type, previous: stored, current: reverted });
+  if (stored.deleted && !reverted.deleted) restoreDependents(store, type, stored);
 }
 
 /**

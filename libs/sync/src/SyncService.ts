@@ -8,28 +8,32 @@ import { replaceGroup } from './group/replaceGroup';
 import { hostInvitation, type InvitationListener } from './pairing/hostInvitation';
 import type { PairingCode } from './pairing/pairingCode';
 import type { SyncDependencies } from './SyncDependencies';
+import type { SyncErrorCode } from './SyncError';
+
+/** Unlocking the phone or freeing storage resolves these, and both happen outside the app. */
+const LOCAL_ERROR_CODES: SyncErrorCode[] = ['keysUnreadable', 'localFailure'];
 
 /** The app's interface to sync. While it is started, it runs an engine for the device's group. */
 export class SyncService {
   readonly statusStore = new SyncStatusStore();
   /** Aborted while the service is stopped. */
-  private lifetime = new AbortController();
+  private stopController = new AbortController();
   private engine: SyncEngine | null = null;
   private lastMembershipChange: Promise<unknown> = Promise.resolve();
   private membershipChangeCount = 0;
 
   constructor(private readonly dependencies: SyncDependencies) {
-    this.lifetime.abort();
+    this.stopController.abort();
   }
 
   start(): void {
-    this.lifetime = new AbortController();
+    this.stopController = new AbortController();
     this.restartEngine();
   }
 
   /** Cancels every request. Local writes keep filling the outbox. */
   stop(): void {
-    this.lifetime.abort();
+    this.stopController.abort();
     this.restartEngine();
   }
 
@@ -38,7 +42,7 @@ export class SyncService {
     this.engine?.stop();
     this.engine = null;
     if (this.membershipChangeCount > 0) return;
-    if (this.lifetime.signal.aborted || getSyncState(this.dependencies.store) === null) {
+    if (this.stopController.signal.aborted || getSyncState(this.dependencies.store) === null) {
       this.statusStore.setStatus({ name: 'off' });
       return;
     }
@@ -49,7 +53,9 @@ export class SyncService {
   /** Replaces connections that died while the app was suspended. A refusal is not retried. */
   handleForeground(): void {
     const status = this.statusStore.getStatus();
-    if (status.name !== 'error' || status.errorCode === 'keysUnreadable') this.restartEngine();
+    if (status.name !== 'error' || LOCAL_ERROR_CODES.includes(status.errorCode)) {
+      this.restartEngine();
+    }
   }
 
   enableSync(relayUrl: string): Promise<void> {
@@ -65,7 +71,7 @@ export class SyncService {
 
   /** Pairs devices until `closeSignal` is aborted, then rejects with `cancelled`. */
   hostInvitation(listener: InvitationListener, closeSignal: AbortSignal): Promise<never> {
-    const signal = combineSignals(this.lifetime.signal, closeSignal);
+    const signal = combineSignals(this.stopController.signal, closeSignal);
     return hostInvitation(this.dependencies, listener, signal);
   }
 
@@ -90,7 +96,7 @@ export class SyncService {
 
   /** Runs `operation` after any earlier one, with no engine running. */
   private async changeMembership(operation: (signal: AbortSignal) => Promise<void>): Promise<void> {
-    const { signal } = this.lifetime;
+    const { signal } = this.stopController;
     this.membershipChangeCount += 1;
     this.engine?.stop();
     const change = this.lastMembershipChange.then(() => operation(signal));

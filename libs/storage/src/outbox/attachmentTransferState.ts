@@ -28,7 +28,7 @@ export function setUploadOffsets(store: RecordStore, offsets: Record<string, num
   setLocalValue(store, UPLOAD_OFFSETS_KEY, offsets);
 }
 
-/** Returns the files that this device has requested and that no device has sent since. */
+/** Returns the files that any device has requested, that this one lacked and that none has sent. */
 export function listRequestedAttachmentNames(reader: RecordReader): string[] {
   return getLocalValue(reader, REQUESTED_NAMES_KEY) ?? [];
 }

@@ -59,6 +59,17 @@ describe('delivery', () => {
     expect(deviceB.store.findRecords('Note')).toEqual([note]);
   });
 
+  it('has the status syncing while an edit waits for a slow relay', async () => {
+    const { deviceA } = await createGroup();
+    await startServices(deviceA);
+    deviceA.relayTransport.interceptor = () => new Promise(() => undefined);
+
+    deviceA.createRecord('Note');
+    await runImmediateWork();
+
+    expect(deviceA.getStatus().name).toBe('syncing');
+  });
+
   it('records the time of the last completed cycle', async () => {
     const { deviceA } = await createGroup();
     deviceA.clock.setTime('2027-02-01T08:00:00.000Z');
@@ -203,6 +214,20 @@ describe('errors', () => {
     await runImmediateWork();
 
     expect(deviceB.store.findRecords('Note')).toEqual([note]);
+  });
+
+  it('retries a failed database write on return to the foreground', async () => {
+    const { deviceA } = await createGroup();
+    jest.spyOn(deviceA.store.database.engine, 'commitTransaction').mockImplementationOnce(() => {
+      throw new Error('No space left on device');
+    });
+    await startServices(deviceA);
+    expect(deviceA.getStatus()).toEqual({ name: 'error', errorCode: 'localFailure' });
+
+    deviceA.service.handleForeground();
+    await runImmediateWork();
+
+    expect(deviceA.getStatus().name).toBe('idle');
   });
 
   it('reports keys that the keychain no longer holds', async () => {

@@ -11,6 +11,8 @@ import { WakeableTimer } from './WakeableTimer';
 export const POLL_INTERVAL_WITH_SOCKET_MS = 60_000;
 export const POLL_INTERVAL_WITHOUT_SOCKET_MS = 5000;
 
+const SYNCING_STATUS: SyncStatus = { name: 'syncing', progress: null };
+
 /** Runs one sync cycle at a time, from `start` until `stop` or an error that needs the user. */
 export class SyncEngine {
   private readonly controller = new AbortController();
@@ -25,7 +27,7 @@ export class SyncEngine {
   ) {}
 
   start(): void {
-    this.setStatus({ name: 'syncing', progress: null });
+    this.setStatus(SYNCING_STATUS);
     this.runCycles().catch((error: unknown) => {
       this.setStatus({ name: 'error', errorCode: getSyncErrorCode(error) });
       this.stop();
@@ -71,7 +73,9 @@ export class SyncEngine {
     this.unsubscribeFromOutbox = store.database.subscribeToChanges((changedTables) => {
       const isBackingOff = this.failureCount > 0;
       if (isBackingOff || !changedTables.has('OutboxEntry')) return;
-      if (countPendingChanges(store) > 0) this.cycleTimer.wake();
+      if (countPendingChanges(store) === 0) return;
+      if (this.statusStore.getStatus().name === 'idle') this.setStatus(SYNCING_STATUS);
+      this.cycleTimer.wake();
     });
   }
 

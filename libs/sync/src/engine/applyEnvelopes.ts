@@ -7,7 +7,7 @@ import { completeAttachmentTransfer, prepareRequestedUploads } from './attachmen
 import type { SyncSession } from './SyncSession';
 
 /** The database work of several envelopes, which commits in one transaction. */
-interface PendingWrites {
+interface EnvelopeWrites {
   operations: (() => void)[];
   newestEditTimesByDeviceId: Map<string, string>;
 }
@@ -28,7 +28,7 @@ function findNewestEditTime(records: TypedRecord[], initialTime = ''): string {
 async function prepareEntry(
   session: SyncSession,
   { deviceId, payload }: LogEntry,
-  { operations, newestEditTimesByDeviceId: editTimes }: PendingWrites,
+  { operations, newestEditTimesByDeviceId: editTimes }: EnvelopeWrites,
 ): Promise<void> {
   if (payload.kind === 'records' && payload.records.length > 0) {
     operations.push(() => mergeRecords(session, payload.records));
@@ -51,7 +51,7 @@ export async function applyEnvelopes(
   startPosition: LogPosition,
   envelopes: Envelope[],
 ): Promise<LogPosition> {
-  const writes: PendingWrites = { operations: [], newestEditTimesByDeviceId: new Map() };
+  const writes: EnvelopeWrites = { operations: [], newestEditTimesByDeviceId: new Map() };
   let position = startPosition;
   try {
     for (const envelope of envelopes) {

@@ -6,6 +6,7 @@ import {
   purgeRecord,
   restoreRecord,
 } from '@covey/storage';
+import { createBackupBytes, restoreBackupBytes } from '@covey/test/backup/testBackups';
 import {
   copyMembership,
   createInProcessDevice,
@@ -99,6 +100,18 @@ it('requests a file that no device holds only once, across restarts', async () =
 
   expect(relay.envelopes).toHaveLength(envelopeCount);
   expect(countPendingChanges(deviceA.store)).toBe(0);
+});
+
+it('sends a file that no device held at its request once a backup restores it', async () => {
+  const { deviceA, deviceB, avatarPath } = await createGroupWithQueuedAvatar();
+  const backupBytes = await createBackupBytes(deviceA);
+  await deviceA.attachments.files.deletePath(deviceA.attachments.getPath(avatarPath));
+  await runCycles(deviceA, deviceB, deviceA);
+
+  await restoreBackupBytes(deviceA, backupBytes, 'merge');
+  await runCycles(deviceA, deviceB);
+
+  expect(await deviceB.attachments.getByteLength(avatarPath)).toBe(THREE_CHUNK_FILE.length);
 });
 
 it('does not upload a requested file that another holder has already sent', async () => {

@@ -41,16 +41,37 @@ export function completeAttachmentTransfer(session: SyncSession, name: string): 
   session.isAttachmentCheckDue = true;
 }
 
-/** Resolves to the write that queues those of the requested files which this device holds. */
+/** Queues those of the requested files that this device holds, and records the others as requested. */
+function answerRequest(store: RecordStore, names: string[], storedNames: Set<string>): void {
+  const requestedNames = new Set([...listRequestedAttachmentNames(store), ...names]);
+  store.runTransaction(() => {
+    for (const name of names.filter((name) => storedNames.has(name))) {
+      enqueueTarget(store.database, 'Attachment', name);
+      requestedNames.delete(name);
+    }
+    setRequestedAttachmentNames(store, [...requestedNames]);
+  });
+}
+
+/** Resolves to the write that answers a pulled `attachmentRequest`. */
 export async function prepareRequestedUploads(
   { store, attachments }: SyncSession,
   names: string[],
 ): Promise<() => void> {
   const byteLengths = await Promise.all(names.map((name) => attachments.getByteLength(name)));
-  const storedNames = names.filter((_, index) => byteLengths[index] !== null);
-  return () => {
-    for (const name of storedNames) enqueueTarget(store.database, 'Attachment', name);
-  };
+  const storedNames = new Set(names.filter((_, index) => byteLengths[index] !== null));
+  return () => answerRequest(store, names, storedNames);
+}
+
+/** Queues each file with an unanswered request that a backup has restored since that request. */
+export async function enqueueRestoredAttachments(session: SyncSession): Promise<void> {
+  const { store, attachments } = session;
+  const names = await session.accessStore(() => listRequestedAttachmentNames(store));
+  if (names.length === 0) return;
+
+  const storedNames = await listStoredFileNames(attachments);
+  if (!names.some((name) => storedNames.has(name))) return;
+  await session.accessStore(() => answerRequest(store, names, storedNames));
 }
 
 /** Sends one chunk of a queued file. Resolves to false if no file is queued. */
@@ -72,7 +93,7 @@ export async function pushAttachmentChunk(session: SyncSession): Promise<boolean
   return true;
 }
 
-/** Requests each file that a live record lacks, once. Any device that holds it then uploads it. */
+/** Requests each file that a live record lacks, unless the log has an unanswered request for it. */
 export async function requestMissingAttachments(session: SyncSession): Promise<void> {
   if (!session.isAttachmentCheckDue) return;
   const { store, attachments } = session;

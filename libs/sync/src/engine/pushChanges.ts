@@ -14,7 +14,7 @@ import type { SyncSession } from './SyncSession';
 
 const OUTBOX_PAGE_LENGTH = 5000;
 
-interface Push {
+interface PushState {
   session: SyncSession;
   initialPendingCount: number;
   oversizedRecords: TypedRecord[];
@@ -41,7 +41,7 @@ function removeSentEntries(store: RecordStore, sent: TypedRecord[], readVersion:
   }
 }
 
-async function reportProgress(push: Push): Promise<void> {
+async function reportProgress(push: PushState): Promise<void> {
   const { session, initialPendingCount, oversizedRecords } = push;
   const pendingCount = await session.accessStore(() => countPendingChanges(session.store));
   if (pendingCount <= oversizedRecords.length) return;
@@ -49,7 +49,7 @@ async function reportProgress(push: Push): Promise<void> {
   session.options.onProgress?.({ direction: 'upload', completedFraction });
 }
 
-function listSendableKeys({ session, oversizedRecords }: Push): PendingRecordKey[] {
+function listSendableKeys({ session, oversizedRecords }: PushState): PendingRecordKey[] {
   const oversizedIds = new Set(oversizedRecords.map(({ record }) => record.id));
   return listPendingRecordKeys(session.store, OUTBOX_PAGE_LENGTH + oversizedIds.size).filter(
     ({ targetId }) => !oversizedIds.has(targetId),
@@ -57,7 +57,7 @@ function listSendableKeys({ session, oversizedRecords }: Push): PendingRecordKey
 }
 
 /** Sends one page of queued records. Resolves to false if none is queued. */
-async function pushRecordPage(push: Push): Promise<boolean> {
+async function pushRecordPage(push: PushState): Promise<boolean> {
   const { session } = push;
   const { store } = session;
   const keys = await session.accessStore(() => listSendableKeys(push));
@@ -81,7 +81,7 @@ async function pushRecordPage(push: Push): Promise<boolean> {
 /** Empties the outbox, and resolves to the records that stay in it because they are too large. */
 export async function pushChanges(session: SyncSession): Promise<TypedRecord[]> {
   const initialPendingCount = await session.accessStore(() => countPendingChanges(session.store));
-  const push: Push = { session, initialPendingCount, oversizedRecords: [] };
+  const push: PushState = { session, initialPendingCount, oversizedRecords: [] };
   // Records are checked before every chunk, so that a large file never delays an edit.
   while ((await pushRecordPage(push)) || (await pushAttachmentChunk(session))) {
     await reportProgress(push);

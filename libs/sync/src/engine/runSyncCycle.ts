@@ -1,7 +1,7 @@
 import type { TypedRecord } from '@covey/domain';
 import { purgeExpiredRecordsInBatches, reconcileOpenSessions, saveSyncState } from '@covey/storage';
 import { getSyncErrorCode, SyncError } from '../SyncError';
-import { requestMissingAttachments } from './attachmentTransfer';
+import { enqueueRestoredAttachments, requestMissingAttachments } from './attachmentTransfer';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import type { SyncSession } from './SyncSession';
@@ -11,6 +11,7 @@ async function pushFromHead(session: SyncSession): Promise<TypedRecord[]> {
   await session.accessStore(() => reconcileOpenSessions(store));
   // A merge keeps the content of a record that another device purged, and a push would return it.
   await purgeExpiredRecordsInBatches(store);
+  await enqueueRestoredAttachments(session);
   const oversizedRecords = await pushChanges(session);
   await requestMissingAttachments(session);
   await session.accessStore((state) => {

@@ -20,7 +20,7 @@ export interface TestResponse {
   data?: unknown;
 }
 
-/** Decides the fate of a request. `forwardRequest` lets the relay handle it. */
+/** Returns the response to a request. `forwardRequest` lets the relay handle it. */
 export type RequestInterceptor = (
   request: TestRequest,
   forwardRequest: () => Promise<TestResponse>,

@@ -1,4 +1,4 @@
-/** Returns a signal that is aborted as soon as one of `signals` is. Hermes lacks `AbortSignal.any`. */
+/** Returns a signal that is aborted as soon as one of `signals` is. */
 export function combineSignals(...signals: AbortSignal[]): AbortSignal {
   const controller = new AbortController();
   for (const signal of signals) {

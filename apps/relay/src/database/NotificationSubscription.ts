@@ -65,18 +65,18 @@ export class NotificationSubscription {
       return;
     }
     this.logger.info('Restored the LISTEN connection to PostgreSQL');
-    this.emit({ type: 'resubscribed' });
+    this.emitEvent({ type: 'resubscribed' });
   }
 
   private handleNotification(payload: string): void {
     try {
-      this.emit(JSON.parse(payload) as StoreEvent);
+      this.emitEvent(JSON.parse(payload) as StoreEvent);
     } catch (error) {
       this.logger.warn(`Ignored a notification on ${EVENT_CHANNEL}: ${describeError(error)}`);
     }
   }
 
-  private emit(event: StoreEvent): void {
+  private emitEvent(event: StoreEvent): void {
     for (const listener of this.listeners) listener(event);
   }
 }

@@ -60,7 +60,7 @@ export class PrismaEnvelopeStore implements EnvelopeStore {
         ON seq = ${after + 1}::bigint OR "pageBytes" <= ${limits.maxPageBytes}::bigint
       ORDER BY seq`;
     return {
-      envelopes: rows.flatMap((row) => (row.seq === null ? [] : [toEnvelope(row)])),
+      envelopes: rows.flatMap((row) => (row.seq === null ? [] : [decodeEnvelopeRow(row)])),
       headSeq: Number(rows[0].headSeq),
     };
   }
@@ -98,6 +98,6 @@ export class PrismaEnvelopeStore implements EnvelopeStore {
   }
 }
 
-function toEnvelope({ seq, deviceId, nonce, ciphertext }: EnvelopeColumns): Envelope {
+function decodeEnvelopeRow({ seq, deviceId, nonce, ciphertext }: EnvelopeColumns): Envelope {
   return { seq: Number(seq), deviceId, nonce, ciphertext };
 }

@@ -18,7 +18,7 @@ export function createErrorHandler(logger: RelayLogger): ErrorRequestHandler {
       next(error);
       return;
     }
-    const body = toErrorResponse(error);
+    const body = buildErrorResponse(error);
     if (body.code === 'unavailable') {
       logger.error(`${request.method} request failed: ${describeError(error)}`);
     }
@@ -26,7 +26,7 @@ export function createErrorHandler(logger: RelayLogger): ErrorRequestHandler {
   };
 }
 
-function toErrorResponse(error: unknown): ErrorResponse {
+function buildErrorResponse(error: unknown): ErrorResponse {
   if (error instanceof RequestError) return { code: error.code, message: error.message };
 
   const clientError = clientErrorSchema.safeParse(error).data;

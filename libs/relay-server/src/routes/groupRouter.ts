@@ -8,21 +8,21 @@ import { EnvelopeService } from '../services/EnvelopeService';
 
 export function createGroupRouter({ store, sockets, limits, getNow }: RelayOptions): Router {
   const envelopeService = new EnvelopeService(store, limits);
-  const authenticate = authenticateByHeaders(getNow);
+  const authenticateRequest = authenticateByHeaders(getNow);
   const router = Router();
   router.use(createBodyReader(limits.maxRequestBytes));
 
-  router.post('/groups/:groupId/envelopes', authenticate, async (request, response) => {
+  router.post('/groups/:groupId/envelopes', authenticateRequest, async (request, response) => {
     const body = parseRequestInput(appendRequestSchema, parseJsonBody(request));
     response.status(201).json(await envelopeService.appendEnvelope(request.params.groupId, body));
   });
 
-  router.get('/groups/:groupId/envelopes', authenticate, async (request, response) => {
+  router.get('/groups/:groupId/envelopes', authenticateRequest, async (request, response) => {
     const { after } = parseRequestInput(pageQuerySchema, request.query);
     response.json(await envelopeService.readPage(request.params.groupId, after));
   });
 
-  router.post('/groups/:groupId/delete', authenticate, async (request, response) => {
+  router.post('/groups/:groupId/delete', authenticateRequest, async (request, response) => {
     await store.deleteGroup(request.params.groupId);
     response.status(204).end();
   });

@@ -22,7 +22,7 @@ export interface PairingCode {
   relayUrl: string;
   groupId: string;
   groupKey: Uint8Array;
-  /** Derives the keys of the temporary group in which the two devices meet. */
+  /** Derives the keys of the temporary group that carries `joinRequest` and `joinGrant`. */
   pairingSecret: Uint8Array;
 }
 

@@ -65,14 +65,14 @@ export async function requestGroupAuthSeed(
 ): Promise<Uint8Array> {
   await checkRelayHealth(dependencies.relayTransport, code.relayUrl, signal);
 
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), JOIN_TIMEOUT_MS);
+  const timeoutController = new AbortController();
+  const timer = setTimeout(() => timeoutController.abort(), JOIN_TIMEOUT_MS);
   try {
-    const grantSignal = combineSignals(signal, timeout.signal);
+    const grantSignal = combineSignals(signal, timeoutController.signal);
     return await waitForGrant(dependencies, code, deviceKeyPair, grantSignal);
   } catch (cause) {
     const isChannelDeleted = getSyncErrorCode(cause) === 'relayDataLost';
-    if (!isChannelDeleted && !timeout.signal.aborted) throw cause;
+    if (!isChannelDeleted && !timeoutController.signal.aborted) throw cause;
     throw new SyncError('pairingExpired', 'No joinGrant arrived for the joinRequest', { cause });
   } finally {
     clearTimeout(timer);

@@ -101,6 +101,15 @@ test('starts a new day at midnight', async ({ app }) => {
   await expect(app.getByRole('img', 'Streak: 1 day')).toBeVisible();
 });
 
+test('shows a completion from shortly before midnight on the next day', async ({ app }) => {
+  await app.page.clock.setSystemTime('2027-01-08T23:50:00Z');
+  await app.getByRole('checkbox', 'Meds').check();
+
+  await app.page.clock.fastForward('20:00');
+
+  await expect(app.getByText('Last done yesterday at 23:50')).toBeVisible();
+});
+
 test('starts a new day on return to the foreground', async ({ app }) => {
   await app.getByRole('checkbox', 'Meds').check();
   await app.setForeground(false);

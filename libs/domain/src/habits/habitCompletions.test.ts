@@ -1,4 +1,4 @@
-import { selectCompletionMemberId } from './habitCompletions';
+import { isCompletionRecent, selectCompletionMemberId } from './habitCompletions';
 
 const ATLAS = { id: 'atlas', isCustomFront: false, deleted: false };
 const BEE = { id: 'bee', isCustomFront: false, deleted: false };
@@ -18,5 +18,15 @@ describe('selectCompletionMemberId', () => {
 
   it.each(['isCustomFront', 'deleted'])('does not select a fronter with %s', (flag) => {
     expect(selectCompletionMemberId([{ ...ATLAS, [flag]: true }], [])).toBeNull();
+  });
+});
+
+describe('isCompletionRecent', () => {
+  it.each([
+    { completedAt: '2027-01-07T20:01:00.000Z', expected: true },
+    { completedAt: '2027-01-07T20:00:00.000Z', expected: false },
+    { completedAt: null, expected: false },
+  ])('is $expected at 8:00 on 8 January for $completedAt', ({ completedAt, expected }) => {
+    expect(isCompletionRecent({ completedAt }, new Date('2027-01-08T08:00:00Z'))).toBe(expected);
   });
 });

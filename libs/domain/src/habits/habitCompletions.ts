@@ -1,8 +1,11 @@
 import { isAfter } from 'date-fns/isAfter';
+import { subHours } from 'date-fns/subHours';
 import type { MemberSummary } from '../members';
-import { deriveId } from '../records';
+import { deriveId, type HabitCompletion } from '../records';
 import { getLocalDate } from '../time';
 import { ValidationError } from '../validation';
+
+const RECENT_COMPLETION_HOUR_COUNT = 12;
 
 export function getHabitCompletionId(
   habitId: string,
@@ -24,6 +27,13 @@ export function selectCompletionMemberId(
     .filter(({ isCustomFront, deleted }) => !isCustomFront && !deleted)
     .map(({ id }) => id);
   return memberIds.find((id) => assignedMemberIds.includes(id)) ?? memberIds[0] ?? null;
+}
+
+export function isCompletionRecent(
+  { completedAt }: Pick<HabitCompletion, 'completedAt'>,
+  now: Date,
+): boolean {
+  return completedAt !== null && isAfter(completedAt, subHours(now, RECENT_COMPLETION_HOUR_COUNT));
 }
 
 export function assertCompletionTime(completedAt: string, date: string, now: Date): void {

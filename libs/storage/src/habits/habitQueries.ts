@@ -1,4 +1,5 @@
 import {
+  addLocalDays,
   buildNewHabitInput,
   isHabitDue,
   type Habit,
@@ -13,6 +14,7 @@ export interface DailyHabit extends Habit {
   isDue: boolean;
   /** The day is done if there is any. Two devices can each add one. */
   completions: HabitCompletion[];
+  previousDayCompletions: HabitCompletion[];
 }
 
 export interface HabitProgress {
@@ -61,16 +63,20 @@ export function listRecentCompletions(
  */
 export function listDailyHabits(reader: RecordReader, date: string): DailyHabit[] {
   const completions = reader.findRecords('HabitCompletion', {
-    where: { date },
+    where: { date: { in: [addLocalDays(date, -1), date] } },
     orderBy: COMPLETION_ORDER,
   });
   return reader
     .findRecords('Habit', { orderBy: { createdAt: 'asc', id: 'asc' } })
-    .map((habit) => ({
-      ...habit,
-      isDue: isHabitDue(habit.schedule, date),
-      completions: completions.filter(({ habitId }) => habitId === habit.id),
-    }))
+    .map((habit) => {
+      const habitCompletions = completions.filter(({ habitId }) => habitId === habit.id);
+      return {
+        ...habit,
+        isDue: isHabitDue(habit.schedule, date),
+        completions: habitCompletions.filter((completion) => completion.date === date),
+        previousDayCompletions: habitCompletions.filter((completion) => completion.date < date),
+      };
+    })
     .sort((first, second) => Number(second.isDue) - Number(first.isDue));
 }
 

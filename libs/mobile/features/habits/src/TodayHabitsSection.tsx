@@ -10,7 +10,7 @@ const MAX_ROW_COUNT = 8;
 
 function TodayHabitRow({ habit }: { habit: DailyHabit }): React.JSX.Element {
   const navigation = useAppNavigation();
-  const completionText = useCompletionText(habit.completions);
+  const completionText = useCompletionText(habit);
 
   return (
     <ListRow

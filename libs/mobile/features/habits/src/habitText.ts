@@ -47,11 +47,14 @@ export function formatCompletionTime(
 }
 
 /** "Done by Atlas at 8:45". A null name or time is omitted. */
-export function formatCompletions(completions: readonly CompletionLabels[]): string {
+export function formatCompletions(
+  completions: readonly CompletionLabels[],
+  prefix = 'Done',
+): string {
   const details = completions
     .map(({ memberName, time }) =>
       [memberName && `by ${memberName}`, time && `at ${time}`].filter(Boolean).join(' '),
     )
     .filter((detail) => detail !== '');
-  return details.length === 0 ? 'Done' : `Done ${formatList(details, details.length)}`;
+  return details.length === 0 ? prefix : `${prefix} ${formatList(details, details.length)}`;
 }

@@ -17,7 +17,7 @@ export function HabitRow({ habit }: { habit: DailyHabit }): React.JSX.Element {
   const { width, fontScale } = useWindowDimensions();
   const rowProps = {
     title: habit.name,
-    subtitle: useCompletionText(habit.completions) ?? description,
+    subtitle: useCompletionText(habit) ?? description,
     trailing: <StreakBadge habit={habit} />,
     hasChevron: width / fontScale >= MIN_WIDTH_WITH_CHEVRON,
     onPress: () => navigation.navigate('HabitDetail', { habitId: habit.id }),

@@ -7,11 +7,12 @@ import Flame from 'lucide-react-native/icons/flame';
 export function StreakBadge({ habit }: { habit: Habit }): React.JSX.Element | null {
   const streak = useLiveQuery(getHabitStreak, habit.id, habit.schedule, useToday());
   if (streak === 0) return null;
+  const unit = habit.schedule.type === 'daily' ? 'day' : 'scheduled day';
 
   return (
     <Badge
       label={formatNumber(streak)}
-      accessibilityLabel={`Streak: ${formatCount(streak, 'day')}`}
+      accessibilityLabel={`Streak: ${formatCount(streak, unit)}`}
       icon={Flame}
       color={accentColors.orange}
     />

@@ -1,18 +1,26 @@
-import type { HabitCompletion } from '@covey/domain';
-import { useDateFormatter } from '@covey/mobile/core';
+import { isCompletionRecent } from '@covey/domain';
+import { useDateFormatter, useNow } from '@covey/mobile/core';
 import { useMembers } from '@covey/mobile/member-ui';
+import type { DailyHabit } from '@covey/storage';
 import { formatCompletions, formatCompletionTime } from '../habitText';
 
-/** Formats the member and time of each completion, or returns null if `completions` is empty. */
-export function useCompletionText(completions: readonly HabitCompletion[]): string | null {
+/**
+ * Formats today's completions, or else the recent ones of yesterday, so that medication taken
+ * before midnight is not taken again after it. Returns null if there are none.
+ */
+export function useCompletionText(habit: DailyHabit): string | null {
+  const now = useNow();
   const formatter = useDateFormatter();
+  const isDone = habit.completions.length > 0;
+  const completions = isDone
+    ? habit.completions
+    : habit.previousDayCompletions.filter((completion) => isCompletionRecent(completion, now));
   const members = useMembers(completions.flatMap(({ memberId }) => memberId ?? []));
   if (completions.length === 0) return null;
 
-  return formatCompletions(
-    completions.map((completion) => ({
-      memberName: members.find(({ id }) => id === completion.memberId)?.name ?? null,
-      time: formatCompletionTime(completion, formatter),
-    })),
-  );
+  const labels = completions.map((completion) => ({
+    memberName: members.find(({ id }) => id === completion.memberId)?.name ?? null,
+    time: formatCompletionTime(completion, formatter),
+  }));
+  return formatCompletions(labels, isDone ? 'Done' : 'Last done yesterday');
 }

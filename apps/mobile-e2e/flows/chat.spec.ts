@@ -65,6 +65,7 @@ test('keeps a draft with its speaker and reply across a restart and a switch', a
 
   await expect(app.getByRole('textbox', 'Message')).toHaveValue('I was thinking we');
   await expect(app.getByRole('radio', 'Atlas')).toBeChecked();
+  await expect(app.getByText('Atlas started this and didn’t send it.')).toBeVisible();
   await expect(app.getByText('Replying to Atlas')).toBeVisible();
 });
 

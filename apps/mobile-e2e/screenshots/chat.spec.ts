@@ -6,6 +6,7 @@ import {
   runMessageAction,
   sendText,
   startRecording,
+  switchFront,
 } from '../support/chatSteps';
 import { expect, test } from '../support/fixtures';
 import { openSettings } from '../support/settingsSteps';
@@ -113,6 +114,12 @@ test('chat attachments', async ({ app }) => {
   await app.page.evaluate(() => window.coveyPreview.files.filesByPath.clear());
   await openChannel(app, 'System');
   await app.captureScreen('chat-placeholders');
+
+  await app.fillField('Message', 'Next time we could');
+  await app.pressButton('Back');
+  await switchFront(app, 'Bee');
+  await openChannel(app, 'System');
+  await app.captureScreen('chat-draft-after-switch');
 });
 
 test('chat extremes', async ({ app }) => {

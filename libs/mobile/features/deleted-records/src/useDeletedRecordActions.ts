@@ -33,7 +33,7 @@ export function useDeletedRecordActions(
       restoreDeletedRecord(store, record.type, record.id, onProgress),
     );
     if (!isRestored) return;
-    const message = `${kind.label} restored`;
+    const message = `${record.type === 'Member' ? title : kind.label} restored`;
     if (kind.feature === undefined || getSystem(store).enabledFeatures.includes(kind.feature)) {
       showSnackbar({
         message,

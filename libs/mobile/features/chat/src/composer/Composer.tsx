@@ -23,7 +23,7 @@ import { useVoiceRecording } from '../voice/useVoiceRecording';
 import { AttachButton } from './AttachButton';
 import { CharacterCounter } from './CharacterCounter';
 import { ComposerInput } from './ComposerInput';
-import { DraftAttachmentPreview, DraftReplyPreview } from './DraftPreviews';
+import { DraftAttachmentPreview, DraftAuthorNotice, DraftReplyPreview } from './DraftPreviews';
 import type { DraftEditor } from './useMessageDraft';
 
 interface ComposerProps {
@@ -32,7 +32,7 @@ interface ComposerProps {
 }
 
 export function Composer({
-  editor: { draft, speakerId, selectSpeaker, updateDraft, getDraft, sendDraft },
+  editor: { draft, speakerId, previousAuthorId, selectSpeaker, updateDraft, getDraft, sendDraft },
   inputRef,
 }: ComposerProps): React.JSX.Element {
   const styles = useStyles();
@@ -84,6 +84,7 @@ export function Composer({
         style={styles.options}
         contentContainerStyle={styles.optionsContent}
       >
+        {previousAuthorId !== null && <DraftAuthorNotice memberId={previousAuthorId} />}
         {replyToId !== null && (
           <DraftReplyPreview
             messageId={replyToId}

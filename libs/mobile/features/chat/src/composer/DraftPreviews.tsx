@@ -1,6 +1,7 @@
 import { ATTACHMENT_LABELS, type Attachment } from '@covey/domain';
 import { useLiveQuery } from '@covey/mobile/core';
-import { createStyles, IconButton, radius, Row, spacing, Stack } from '@covey/mobile/ui';
+import { useMember } from '@covey/mobile/member-ui';
+import { createStyles, IconButton, radius, Row, spacing, Stack, Text } from '@covey/mobile/ui';
 import { getMessageQuote } from '@covey/storage';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
@@ -25,6 +26,17 @@ function RemovablePreview({
       <Stack isFlexible>{children}</Stack>
       <IconButton icon={X} label={removeLabel} variant="plain" onPress={onRemove} />
     </Row>
+  );
+}
+
+export function DraftAuthorNotice({ memberId }: { memberId: string }): React.JSX.Element {
+  const styles = useStyles();
+  const { name } = useMember(memberId);
+
+  return (
+    <Text variant="caption" weight="semibold" tone="brand" style={styles.preview}>
+      {name} started this and didn’t send it.
+    </Text>
   );
 }
 

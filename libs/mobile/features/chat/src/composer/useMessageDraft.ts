@@ -8,7 +8,13 @@ import {
 import { useDraftSaver, useLiveQuery, useRecordStore } from '@covey/mobile/core';
 import { useMemberPicker } from '@covey/mobile/member-ui';
 import { useCommand } from '@covey/mobile/ui';
-import { findSpeakerId, getMessageDraft, getMessageDraftKey, sendMessage } from '@covey/storage';
+import {
+  findSpeakerId,
+  getMessageDraft,
+  getMessageDraftKey,
+  listFronterIds,
+  sendMessage,
+} from '@covey/storage';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { getSpeakerScope } from '../channels/getSpeakerScope';
@@ -17,6 +23,8 @@ export interface DraftEditor {
   draft: MessageDraft;
   /** The draft's speaker, or else the current fronter, or else null. */
   speakerId: string | null;
+  /** The speaker of a draft that was begun before a switch, until the user selects a speaker. */
+  previousAuthorId: string | null;
   /** The selection also applies to later messages, until the screen closes. */
   selectSpeaker: (memberId: string) => void;
   updateDraft: (changes: Partial<MessageDraft>) => void;
@@ -34,6 +42,8 @@ export function useMessageDraft(channel: Channel, onSent: () => void): DraftEdit
   const [draft, setDraft] = useState(initialDraft ?? EMPTY_MESSAGE_DRAFT);
   const draftRef = useRef(draft);
   const selectedSpeakerIdRef = useRef<string | null>(null);
+  const [hasSelectedSpeaker, setHasSelectedSpeaker] = useState(false);
+  const fronterIds = useLiveQuery(listFronterIds);
   const speakerId = useLiveQuery(findSpeakerId, channel, draft.speakerId);
 
   const updateDraft = useCallback(
@@ -68,6 +78,7 @@ export function useMessageDraft(channel: Channel, onSent: () => void): DraftEdit
   const selectSpeaker = (memberId: string): void => {
     const isDefaultSpeaker = memberId === findSpeakerId(store, channel, null);
     selectedSpeakerIdRef.current = isDefaultSpeaker ? null : memberId;
+    setHasSelectedSpeaker(true);
     updateDraft({ speakerId: memberId });
   };
 
@@ -83,9 +94,11 @@ export function useMessageDraft(channel: Channel, onSent: () => void): DraftEdit
     onSent();
   };
 
+  const isSpeakerFronting = speakerId !== null && fronterIds.includes(speakerId);
   return {
     draft,
     speakerId,
+    previousAuthorId: hasSelectedSpeaker || isSpeakerFronting ? null : speakerId,
     selectSpeaker,
     updateDraft,
     getDraft: () => draftRef.current,

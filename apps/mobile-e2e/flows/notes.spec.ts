@@ -47,6 +47,17 @@ test('finds a note by a word in its body', async ({ app }) => {
   await expect(app.getByText('Dentist')).toBeVisible();
 });
 
+test('shows when a note was edited', async ({ app }) => {
+  await app.pressButton('Save');
+  await app.pressButton(/^Dentist/);
+  await app.pressButton('Edit');
+  await app.fillField('Note', 'Moved to Friday');
+
+  await app.pressButton('Save');
+
+  await expect(app.getByText(/^Edited · Today/)).toBeVisible();
+});
+
 test('lists only the title of a note with a hidden preview', async ({ app }) => {
   await app.getByRole('switch', /Hide preview/).click();
   await app.pressButton('Save');
@@ -96,6 +107,20 @@ test('keeps a restored draft when later changes to it are discarded', async ({ a
   await app.pressButton(/^Dentist/);
 
   await expect(app.getByRole('textbox', 'Note')).toHaveValue('Moved to Thursday');
+});
+
+test('warns that saving the draft of a deleted note restores the note', async ({ app }) => {
+  await app.pressButton('Save');
+  await app.pressButton(/^Dentist/);
+  await app.pressButton('Edit');
+  await app.fillField('Note', 'Moved to Friday');
+  await app.pressButton('Cancel');
+  await app.pressButton('Keep draft');
+  await app.pressButton('Delete note');
+
+  await app.pressButton(/^Dentist/);
+
+  await expect(app.getByText(/^This note was deleted. Saving restores it/)).toBeVisible();
 });
 
 test('opens the note of a reminder that fires', async ({ app }) => {

@@ -1,5 +1,19 @@
 import { test } from '../support/fixtures';
 
+const MARKDOWN_BODY = `## Saturday
+**Bold**, *italic*, ~~cancelled~~ and \`code\`. See [the map](https://example.org/map).
+
+> Take it slowly.
+
+2019. Moved here
+2023. New job
+      - [x] Keys
+      - [ ] Badge
+
+| Who | Brings |
+| --- | --- |
+| Bee | Paints |`;
+
 async function openNotes(app, sample) {
   await app.launchApp({ sample });
   await app.openTab('More');
@@ -41,6 +55,25 @@ test('note editor', async ({ app }) => {
   await app.captureScreen('notes-drafts');
   await app.pressButton(/^Dentist/);
   await app.captureScreen('notes-editor-draft');
+});
+
+test('a note with Markdown', async ({ app }) => {
+  await openNotes(app, 'minimal');
+  await app.pressButton('Add note');
+  await app.fillField('Title', 'Plans');
+  await app.fillField('Note', MARKDOWN_BODY);
+  await app.pressButton('Save');
+  await app.pressButton(/^Plans/);
+  await app.captureScreen('notes-markdown');
+  await app.getByRole('link', 'the map').click();
+  await app.captureScreen('notes-markdown-link');
+  await app.pressButton('Cancel');
+
+  await app.openTab('Home');
+  await app.pressButton(/^Plans/);
+  await app.pressButton('Delete note');
+  await app.openTab('More');
+  await app.captureScreen('notes-deleted');
 });
 
 test('notes with extreme data', async ({ app }) => {

@@ -27,7 +27,7 @@ export const noteInputSchema = noteValuesSchema
   })
   .refine(({ title, body }) => title !== '' || body !== '', {
     path: ['title'],
-    message: 'Add a title or some text.',
+    error: 'Add a title or some text.',
   });
 
 /** `baseline` holds the values that the editor first opened with. */

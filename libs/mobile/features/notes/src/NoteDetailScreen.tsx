@@ -22,7 +22,8 @@ import { NotificationNotice } from './reminders/NotificationNotice';
 function NoteContent({ note }: { note: Note }): React.JSX.Element {
   const now = useNow();
   const author = useOptionalMember(note.authorMemberId);
-  const createdText = useDateFormatter().formatDayAndTime(note.createdAt, now);
+  const { formatDayAndTime } = useDateFormatter();
+  const createdText = formatDayAndTime(note.createdAt, now);
   const hasUpcomingReminder = note.remindAt !== null && new Date(note.remindAt) > now;
 
   return (
@@ -34,6 +35,11 @@ function NoteContent({ note }: { note: Note }): React.JSX.Element {
         <Text variant="bodySmall" tone="textSecondary">
           {author === null ? createdText : `From ${author.name} · ${createdText}`}
         </Text>
+        {note.updatedAt > note.createdAt && (
+          <Text variant="bodySmall" tone="textSecondary">
+            {`Edited · ${formatDayAndTime(note.updatedAt, now)}`}
+          </Text>
+        )}
       </Stack>
       <NoteBadges note={note} />
       {hasUpcomingReminder && <NotificationNotice />}

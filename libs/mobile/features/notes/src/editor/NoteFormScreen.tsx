@@ -1,21 +1,24 @@
-import { buildNewNoteInput, getNoteInput, noteInputSchema, type NoteInput } from '@covey/domain';
+import {
+  buildNewNoteInput,
+  getNoteInput,
+  noteInputSchema,
+  type Note,
+  type NoteInput,
+} from '@covey/domain';
 import { useDraftSaver, useRecordStore, type ScreenProps } from '@covey/mobile/core';
 import { FormScreen, useSchemaForm, useSheetResult } from '@covey/mobile/ui';
-import {
-  getNote,
-  getNoteDraftKey,
-  listFronterIds,
-  saveNote,
-  type RecordReader,
-} from '@covey/storage';
+import { getNoteDraftKey, listFronterIds, saveNote, type RecordReader } from '@covey/storage';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 import { LeaveEditorSheet, type DraftChoice } from './LeaveEditorSheet';
 import { NoteFields } from './NoteFields';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
 
-function readBaseline(reader: RecordReader, noteId: string, memberId: string | null): NoteInput {
-  const note = getNote(reader, noteId);
+function buildBaseline(
+  reader: RecordReader,
+  note: Note | null,
+  memberId: string | null,
+): NoteInput {
   if (note !== null) return getNoteInput(note);
   return buildNewNoteInput({ memberId, authorMemberId: listFronterIds(reader)[0] ?? null });
 }
@@ -24,10 +27,12 @@ export function NoteFormScreen({ route }: ScreenProps<'NoteForm'>): React.JSX.El
   const store = useRecordStore();
   const requestResult = useSheetResult();
   const [noteId] = useState(() => route.params?.noteId ?? store.generateId());
-  const [isNew] = useState(() => getNote(store, noteId) === null);
+  const [initialNote] = useState(() => store.getRecordOrTombstone('Note', noteId));
+  const isNew = initialNote === null;
   const { initialDraft, saveDraft, clearDraft } = useDraftSaver(getNoteDraftKey(noteId));
   const [baseline] = useState(
-    () => initialDraft?.baseline ?? readBaseline(store, noteId, route.params?.memberId ?? null),
+    () =>
+      initialDraft?.baseline ?? buildBaseline(store, initialNote, route.params?.memberId ?? null),
   );
   const form = useSchemaForm(noteInputSchema, initialDraft?.values ?? baseline);
 
@@ -63,7 +68,9 @@ export function NoteFormScreen({ route }: ScreenProps<'NoteForm'>): React.JSX.El
       onSave={saveValues}
       confirmLeave={confirmLeave}
     >
-      {initialDraft !== null && <RestoredDraftNotice onDelete={clearDraft} />}
+      {initialDraft !== null && (
+        <RestoredDraftNotice isNoteDeleted={initialNote?.deleted === true} onDelete={clearDraft} />
+      )}
       <NoteFields
         control={form.control}
         autoFocus={isNew && initialDraft === null}

@@ -8,7 +8,15 @@ const DELETION_CONFIRMATION = {
   isDestructive: true,
 };
 
-export function RestoredDraftNotice({ onDelete }: { onDelete: () => void }): React.JSX.Element {
+interface RestoredDraftNoticeProps {
+  isNoteDeleted: boolean;
+  onDelete: () => void;
+}
+
+export function RestoredDraftNotice({
+  isNoteDeleted,
+  onDelete,
+}: RestoredDraftNoticeProps): React.JSX.Element {
   const leaveForm = useLeaveForm();
   const requestConfirmation = useConfirmation();
 
@@ -21,7 +29,11 @@ export function RestoredDraftNotice({ onDelete }: { onDelete: () => void }): Rea
   return (
     <Notice
       icon={PenLine}
-      message="This draft hasn’t been saved yet."
+      message={
+        isNoteDeleted
+          ? 'This note was deleted. Saving restores it with these changes.'
+          : 'This draft hasn’t been saved yet.'
+      }
       action={{ label: 'Delete draft', onPress: confirmDeletion }}
     />
   );

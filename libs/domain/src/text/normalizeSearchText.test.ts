@@ -23,3 +23,9 @@ it('keeps the vowel signs that distinguish Hindi words', () => {
 it('splits input into terms at any whitespace', () => {
   expect(parseSearchTerms('  Oat\tMILK ')).toEqual(['oat', 'milk']);
 });
+
+it('keeps only the first 20 terms', () => {
+  const words = Array.from({ length: 21 }, (_, index) => `word${index}`);
+
+  expect(parseSearchTerms(words.join(' '))).toEqual(words.slice(0, 20));
+});

@@ -9,6 +9,9 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   œ: 'oe',
 };
 
+/** Each term adds a table scan, so a pasted page of text would block the app for seconds. */
+const MAX_SEARCH_TERM_COUNT = 20;
+
 const NON_ASCII_PATTERN = /[\u0080-\u{10ffff}]/gu;
 
 // Accents, Hebrew and Arabic vowel points, variation selectors and zero-width characters. Other
@@ -45,9 +48,8 @@ export function normalizeSearchText(text: string): string {
   return text.normalize('NFKD').toLowerCase().replace(NON_ASCII_PATTERN, normalizeCharacter);
 }
 
-/** Splits what a user typed into normalized terms. A match contains every term. */
+/** Splits `searchInput` into its first distinct normalized terms. A match contains every term. */
 export function parseSearchTerms(searchInput: string): string[] {
-  return normalizeSearchText(searchInput)
-    .split(/\s+/)
-    .filter((term) => term !== '');
+  const terms = normalizeSearchText(searchInput).match(/\S+/g) ?? [];
+  return [...new Set(terms)].slice(0, MAX_SEARCH_TERM_COUNT);
 }

@@ -36,7 +36,7 @@ test('finds a renamed member by plain letters', async ({ app }) => {
   await app.pressButton('Save');
   await app.pressButton('Back');
 
-  await app.fillField('Search names, pronouns, roles', 'zoe');
+  await app.fillField('Search members', 'zoe');
 
   await expect(app.getByTestId('member-card')).toHaveText([/𝓩𝓸ë/]);
 });

@@ -1,8 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { getMemberCard, openMemberEditor, openOrganizeItem } from '../support/memberSteps';
 
-const SEARCH_LABEL = 'Search names, pronouns, roles';
-
 test('members: empty states', async ({ app }) => {
   await app.launchApp({ sample: 'empty' });
   await app.openTab('Members');
@@ -27,6 +25,11 @@ test('members: empty states', async ({ app }) => {
   await app.captureScreen('members-all-archived');
   await app.pressButton('See archived');
   await app.captureScreen('members-archived');
+  await app.pressButton('Back');
+  await app.pressButton('Add member');
+  await app.fillField('Name', 'wren');
+  await expect(app.getByText('You already have an archived profile named Wren.')).toBeVisible();
+  await app.captureScreen('members-form-duplicate');
 });
 
 test('members: list and profile', async ({ app }) => {
@@ -43,7 +46,7 @@ test('members: list and profile', async ({ app }) => {
   await app.getByRole('radio', 'Last fronted').click();
   await app.getByRole('radio', 'Day crew').click();
   await app.captureScreen('members-filtered');
-  await app.fillField(SEARCH_LABEL, 'nobody');
+  await app.fillField('Search members', 'nobody');
   await app.captureScreen('members-no-results');
   await app.pressButton('Organize');
   await app.captureScreen('members-organize');
@@ -105,6 +108,7 @@ test('members: fields and photo', async ({ app }) => {
   await app.pressButton('Save');
   await app.pressButton('Back');
   await app.pressButton(/^What helps/);
+  await app.getByRole('textbox', 'Text').click();
   await app.fillField('Text', 'Low light, a *warm* drink and no questions for ten minutes.');
   await app.captureScreen('members-form-text');
   await app.pressButton('Done');

@@ -5,6 +5,7 @@ export * from './filter/MemberFilterBar';
 export * from './filter/NoMatchingMembersState';
 export * from './filter/useMemberFilter';
 export * from './front';
+export * from './getDuplicateNameHint';
 export * from './getMemberSectionTitle';
 export * from './GroupTile';
 export * from './MemberAvatar';

@@ -6,7 +6,7 @@ import { deleteRecord, type RecordStore } from '../records';
 import { setMemberTerm } from '../system';
 import { getMemberDirectory, listGroupMembers } from './memberDirectory';
 import { findMatchingMemberIds } from './memberFilter';
-import { countMembers, getMemberSummary } from './memberQueries';
+import { countMembers, findMemberByName, getMemberSummary } from './memberQueries';
 import { listUsedRoles } from './roleQueries';
 
 let store: RecordStore;
@@ -46,6 +46,20 @@ it('counts neither custom fronts nor archived members', () => {
   addMember('Dormouse', { archived: true });
 
   expect(countMembers(store)).toBe(1);
+});
+
+describe('findMemberByName', () => {
+  it('finds an archived member by plain letters', () => {
+    addMember('𝓩𝓸ë', { archived: true });
+
+    expect(findMemberByName(store, 'zoe ')).toEqual({ name: '𝓩𝓸ë', archived: true });
+  });
+
+  it('ignores a name that only contains the input', () => {
+    addMember('Kitty');
+
+    expect(findMemberByName(store, 'Kit')).toBeNull();
+  });
 });
 
 describe('getMemberDirectory', () => {

@@ -4,6 +4,7 @@ import {
   compareNames,
   compareStrings,
   MEMBER_SUMMARY_FIELDS,
+  normalizeSearchText,
   type Member,
   type MemberInput,
   type MemberSummary,
@@ -37,6 +38,20 @@ export function getMemberSummaries(
   memberIds: readonly string[],
 ): MemberSummary[] {
   return memberIds.map((memberId) => getMemberSummary(reader, memberId));
+}
+
+/** Ignores case, accents and decorative letters. Archived members and custom fronts are included. */
+export function findMemberByName(
+  reader: RecordReader,
+  name: string,
+): Pick<Member, 'name' | 'archived'> | null {
+  const normalizedName = normalizeSearchText(name.trim());
+  if (normalizedName === '') return null;
+  const rows = reader.findRows('Member', {
+    where: { nameSearchText: { containsAll: [normalizedName] } },
+    select: ['name', 'archived'],
+  });
+  return rows.find((row) => normalizeSearchText(row.name) === normalizedName) ?? null;
 }
 
 /** Returns the values that the editor opens with. */

@@ -5,7 +5,7 @@ import { Button, IconTile, Row, spacing, Stack, Text, useCommand } from '@covey/
 import { getGroupInput, updateGroup, type GroupOverview } from '@covey/storage';
 import isEqual from 'fast-deep-equal';
 import Folder from 'lucide-react-native/icons/folder';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 export interface GroupDetailProps {
   group: GroupOverview;
@@ -34,14 +34,17 @@ function GroupActions({ group, tree }: GroupDetailProps): React.JSX.Element {
 
   return (
     <Row gap="sm" align="stretch" isWrapping>
-      <Button isFlexible label={`Choose ${memberTerm.plural}`} onPress={editMembers} />
+      <View style={styles.action}>
+        <Button label={`Choose ${memberTerm.plural}`} onPress={editMembers} />
+      </View>
       {findGroupMoveViolation(tree, null, group.id) === null && (
-        <Button
-          isFlexible
-          variant="secondary"
-          label="Add subgroup"
-          onPress={() => navigation.navigate('GroupForm', { parentId: group.id })}
-        />
+        <View style={styles.action}>
+          <Button
+            variant="secondary"
+            label="Add subgroup"
+            onPress={() => navigation.navigate('GroupForm', { parentId: group.id })}
+          />
+        </View>
       )}
     </Row>
   );
@@ -77,4 +80,7 @@ export function GroupDetailHeader({ group, tree }: GroupDetailProps): React.JSX.
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: spacing.xs, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -3,7 +3,7 @@ import { IconButton, radius, Row, size, spacing, Text, Touchable } from '@covey/
 import { listSuggestedMemberIds, type MemberScope } from '@covey/storage';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MemberAvatar } from '../MemberAvatar';
 import { MemberChip } from '../MemberChip';
 import { useMemberPicker } from '../picker/useMemberPicker';
@@ -33,12 +33,9 @@ interface MemberStripProps extends MemberScope {
 function listOptionIds(
   suggestedIds: string[],
   selectedId: string | null,
-  rowWidth: number,
+  availableWidth: number,
 ): string[] {
-  const optionCount = Math.max(
-    1,
-    Math.floor((rowWidth - size.iconButton - RESERVED_NAME_WIDTH) / OPTION_WIDTH),
-  );
+  const optionCount = Math.max(1, Math.floor(availableWidth / OPTION_WIDTH));
   const optionIds = suggestedIds.slice(0, optionCount);
   if (selectedId === null || optionIds.includes(selectedId)) return optionIds;
   return [selectedId, ...optionIds].slice(0, optionCount);
@@ -55,7 +52,9 @@ export function MemberStrip({
   const { pickMember } = useMemberPicker();
   const [rowWidth, setRowWidth] = useState(0);
   const suggestedIds = useLiveQuery(listSuggestedMemberIds, scope, MAX_OPTION_COUNT);
-  const members = useMembers(listOptionIds(suggestedIds, selectedId, rowWidth));
+  const { fontScale } = useWindowDimensions();
+  const availableWidth = rowWidth - size.iconButton - RESERVED_NAME_WIDTH * fontScale;
+  const members = useMembers(listOptionIds(suggestedIds, selectedId, availableWidth));
 
   const pickOtherMember = async (): Promise<void> => {
     const memberId = await pickMember({ ...scope, title: label, selectedId });

@@ -1,18 +1,14 @@
-import { useLiveQuery } from '@covey/mobile/core';
+import { useLiveQuery, useMemberTerm } from '@covey/mobile/core';
 import { ChipList, ColorDot, SearchField, Stack, type ChipListItem } from '@covey/mobile/ui';
 import { getGroupTree, type MemberFilter } from '@covey/storage';
 
 interface MemberFilterBarProps {
-  searchLabel: string;
   filter: MemberFilter;
   onChange: (filter: MemberFilter) => void;
 }
 
-export function MemberFilterBar({
-  searchLabel,
-  filter,
-  onChange,
-}: MemberFilterBarProps): React.JSX.Element {
+export function MemberFilterBar({ filter, onChange }: MemberFilterBarProps): React.JSX.Element {
+  const memberTerm = useMemberTerm();
   const groupsByLevel = [...useLiveQuery(getGroupTree)].sort(
     (first, second) => first.ancestorIds.length - second.ancestorIds.length,
   );
@@ -33,7 +29,7 @@ export function MemberFilterBar({
   return (
     <Stack gap="xs">
       <SearchField
-        label={searchLabel}
+        label={`Search ${memberTerm.plural}`}
         value={filter.searchInput}
         onChangeText={(searchInput) => onChange({ ...filter, searchInput })}
       />

@@ -3,12 +3,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 
 interface NoMatchingMembersStateProps {
   onClearFilter: () => void;
-  secondaryAction?: ButtonProps;
+  /** Replaces the button that clears the filter. */
+  action?: ButtonProps;
 }
 
 export function NoMatchingMembersState({
   onClearFilter,
-  secondaryAction,
+  action,
 }: NoMatchingMembersStateProps): React.JSX.Element {
   return (
     <EmptyState
@@ -16,8 +17,7 @@ export function NoMatchingMembersState({
       icon={SearchX}
       title="No matches"
       message="No one fits this search or group."
-      action={{ label: 'Show everyone', variant: 'tonal', onPress: onClearFilter }}
-      secondaryAction={secondaryAction}
+      action={{ label: 'Show everyone', variant: 'tonal', onPress: onClearFilter, ...action }}
     />
   );
 }

@@ -24,7 +24,7 @@ export function MemberPickerEmptyState({
   };
 
   if (isFiltered) {
-    return <NoMatchingMembersState onClearFilter={onClearFilter} secondaryAction={addAction} />;
+    return <NoMatchingMembersState onClearFilter={onClearFilter} action={addAction} />;
   }
   return (
     <EmptyState

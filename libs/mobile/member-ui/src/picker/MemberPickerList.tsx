@@ -51,11 +51,7 @@ export function MemberPickerList({
     <>
       {entries.length > 0 && (
         <View style={[styles.gutters, styles.filterBar]}>
-          <MemberFilterBar
-            searchLabel={`Search ${memberTerm.plural}`}
-            filter={filter}
-            onChange={setFilter}
-          />
+          <MemberFilterBar filter={filter} onChange={setFilter} />
         </View>
       )}
       {matchingEntries.length === 0 ? (

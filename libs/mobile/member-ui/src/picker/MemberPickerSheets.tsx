@@ -76,7 +76,7 @@ export function MultipleMembersSheet({
           {selectedIds.length > 0 && (
             <Button
               isFlexible
-              label={`Clear ${formatNumber(selectedIds.length)} selected`}
+              label={`Clear (${formatNumber(selectedIds.length)})`}
               variant="tonal"
               onPress={() => setSelectedIds([])}
             />

@@ -7,6 +7,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { CUSTOM_FIELD_TYPE_APPEARANCES } from './customFieldTypes';
 import { useCustomFieldMenu } from './useCustomFieldMenu';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface CustomFieldRowProps {
   definition: CustomFieldDef;
   isFirst: boolean;
@@ -23,14 +25,13 @@ export function CustomFieldRow({
   const showFieldMenu = useCustomFieldMenu(definition);
   const valueCount = useLiveQuery(countCustomFieldValues, definition.id);
   const { label: typeLabel, icon } = CUSTOM_FIELD_TYPE_APPEARANCES[definition.type];
+  const countText = formatCount(valueCount, 'profile').replace(' ', NO_BREAK_SPACE);
 
   return (
     <ListCardItem isFirst={isFirst} isLast={isLast} testID="custom-field">
       <ListRow
         title={definition.label}
-        subtitle={
-          valueCount === 0 ? typeLabel : `${typeLabel} · ${formatCount(valueCount, 'profile')}`
-        }
+        subtitle={valueCount === 0 ? typeLabel : `${typeLabel} · ${countText}`}
         icon={icon}
         onPress={showFieldMenu}
         trailingControl={

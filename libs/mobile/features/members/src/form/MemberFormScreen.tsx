@@ -1,7 +1,6 @@
 import {
   buildNewMemberInput,
   MAX_DESCRIPTION_LENGTH,
-  MAX_NAME_LENGTH,
   MAX_PRONOUNS_LENGTH,
   memberInputSchema,
   NOT_SURE_MEMBER_ID,
@@ -26,6 +25,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { AvatarField } from './AvatarField';
 import { CustomFieldValuesField } from './CustomFieldValuesField';
 import { GroupsField } from './GroupsField';
+import { NameField } from './NameField';
 import { RemovalActions } from './RemovalActions';
 import { RolesField } from './RolesField';
 
@@ -49,24 +49,17 @@ export function MemberFormScreen({ route }: ScreenProps<'MemberForm'>): React.JS
 
   return (
     <FormScreen
-      title={`${isNew ? 'New' : 'Edit'} ${isCustomFront ? 'custom front' : memberTerm.singular}`}
+      title={isCustomFront ? 'Custom front' : `${isNew ? 'New' : 'Edit'} ${memberTerm.singular}`}
       form={form}
       onSave={(values, baseline) =>
         isNew ? createMember(store, values) : updateMember(store, memberId, values, baseline)
       }
     >
       <AvatarField control={control} memberId={memberId} />
-      <FormTextField
+      <NameField
         control={control}
-        name="name"
-        label="Name"
-        characterLimit={MAX_NAME_LENGTH}
-        autoFocus={isNew}
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus(isCustomFront ? 'description' : 'pronouns')}
+        isNew={isNew}
+        onSubmit={() => form.setFocus(isCustomFront ? 'description' : 'pronouns')}
       />
       {!isCustomFront && (
         <>

@@ -55,13 +55,7 @@ export function MembersScreen(): React.JSX.Element {
     <Screen
       title={memberTerm.capitalizedPlural}
       titleActions={titleActions}
-      toolbar={
-        <MemberFilterBar
-          searchLabel="Search names, pronouns, roles"
-          filter={filter}
-          onChange={setFilter}
-        />
-      }
+      toolbar={<MemberFilterBar filter={filter} onChange={setFilter} />}
     >
       {visibleEntries.length === 0 ? (
         <NoMatchingMembersState onClearFilter={clearFilter} />

@@ -20,7 +20,7 @@ export function NotesTile(): React.JSX.Element {
       onPress={() => navigation.navigate('Notes')}
     >
       <Text variant="bodySmall" numberOfLines={2}>
-        {latestNote === undefined ? 'Journal, thoughts and reminders' : getNoteTitle(latestNote)}
+        {latestNote === undefined ? 'Journal and reminders' : getNoteTitle(latestNote)}
       </Text>
     </FeatureTile>
   );

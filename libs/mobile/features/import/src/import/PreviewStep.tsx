@@ -38,7 +38,10 @@ export function PreviewStep({
 
   const [confirmImport] = useAction(async () => {
     const { staleFront } = report;
-    if (staleFront === null) return onImport(preview);
+    if (staleFront === null) {
+      onImport(preview);
+      return;
+    }
     const endsStaleSessions = await requestResult<boolean>((onAnswer) => (
       <StaleFrontSheet staleFront={staleFront} onAnswer={onAnswer} />
     ));

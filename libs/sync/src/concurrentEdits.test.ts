@@ -163,6 +163,18 @@ describe('purging', () => {
     expect(dumpDatabase(deviceA) + dumpDatabase(deviceB)).not.toContain('private text');
   });
 
+  it('erases a custom field value that is pulled after its field was purged', async () => {
+    const { deviceA, deviceB } = await createTestGroup();
+    const fieldId = deviceA.createRecord('CustomFieldDef').id;
+    await runCycles(deviceA, deviceB);
+    deleteRecordForever(deviceA.store, 'CustomFieldDef', fieldId);
+    deviceB.createRecord('Member', { customFields: [{ fieldId, value: 'private text' }] });
+
+    await runCycles(deviceB, deviceA, deviceB);
+
+    expect(dumpDatabase(deviceA) + dumpDatabase(deviceB)).not.toContain('private text');
+  });
+
   it('stops appending when only one device has reached the purge time', async () => {
     const { relay, deviceA, deviceB, noteId } = await createGroupWithNote();
     deleteRecord(deviceA.store, 'Note', noteId);

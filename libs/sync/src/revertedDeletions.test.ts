@@ -9,6 +9,7 @@ import {
   copyMembership,
   createInProcessDevice,
   createTestGroup,
+  getRecordsByKey,
   runCycles,
 } from '@covey/test/sync/createTestGroup';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
@@ -80,5 +81,37 @@ describe('a custom field whose deletion A reverts while B is offline past its pu
     await runCycles(deviceA, deviceB);
 
     expect(deviceB.store.getRecord('Member', memberId).customFields).toEqual(customFields);
+  });
+});
+
+describe('a custom field that A deletes forever and B renames later', () => {
+  async function createOverriddenPurge() {
+    const { deviceA, deviceB } = await createTestGroup();
+    const fieldId = deviceA.createRecord('CustomFieldDef').id;
+    const customFields = [{ fieldId, value: 'Peanuts' }];
+    const memberId = deviceA.createRecord('Member', { customFields }).id;
+    await runCycles(deviceA, deviceB);
+
+    deleteRecordForever(deviceA.store, 'CustomFieldDef', fieldId);
+    deviceB.clock.advanceTime(millisecondsInHour);
+    deviceB.store.updateRecord('CustomFieldDef', fieldId, { label: 'Allergies' });
+    return { deviceA, deviceB, memberId };
+  }
+
+  it('has its values again when A syncs first', async () => {
+    const { deviceA, deviceB, memberId } = await createOverriddenPurge();
+
+    await runCycles(deviceA, deviceB, deviceA);
+
+    const { customFields } = deviceA.store.getRecord('Member', memberId);
+    expect(customFields).toMatchObject([{ value: 'Peanuts' }]);
+  });
+
+  it('converges when B syncs first', async () => {
+    const { deviceA, deviceB } = await createOverriddenPurge();
+
+    await runCycles(deviceB, deviceA, deviceB);
+
+    expect(getRecordsByKey(deviceB)).toEqual(getRecordsByKey(deviceA));
   });
 });

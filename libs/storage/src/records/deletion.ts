@@ -79,6 +79,8 @@ function listDependentRestoreWrites(
   restoreDependent: (dependent: RecordReference) => void,
 ): PendingWrite[] {
   if (parent.type === 'CustomFieldDef') return [() => restoreCustomFieldValues(store, parent.id)];
+  const isDeletedForever = purgeAt === Date.parse(EPOCH_TIMESTAMP);
+  if (isDeletedForever) return [];
   return listDependents(store, parent, { deleted: true, isRestorable: true, purgeAt }).map(
     (dependent) => () => restoreDependent(dependent),
   );
@@ -130,7 +132,7 @@ export function restoreDependents(
   tombstone: RecordOf<RecordType>,
 ): void {
   const { id, purgeAt } = tombstone;
-  if (purgeAt === null || purgeAt === EPOCH_TIMESTAMP) return;
+  if (purgeAt === null) return;
   const values: Partial<RecordOf<RecordType>> = { deleted: false, purgeAt: null };
   const writes = listDependentRestoreWrites(store, { type, id }, Date.parse(purgeAt), (dependent) =>
     store.updateRecordAutomatically(dependent.type, dependent.id, values),

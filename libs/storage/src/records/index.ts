@@ -1,3 +1,4 @@
+export { eraseValuesOfPurgedFields } from './customFieldValues';
 export * from './deletion';
 export { OPEN_SESSION_END } from './derivedColumns';
 export * from './incomingRecords';

@@ -1,5 +1,10 @@
 import type { TypedRecord } from '@covey/domain';
-import { purgeExpiredRecordsInBatches, reconcileOpenSessions, saveSyncState } from '@covey/storage';
+import {
+  eraseValuesOfPurgedFields,
+  purgeExpiredRecordsInBatches,
+  reconcileOpenSessions,
+  saveSyncState,
+} from '@covey/storage';
 import { getSyncErrorCode, SyncError } from '../SyncError';
 import { enqueueRestoredAttachments, requestMissingAttachments } from './attachmentTransfer';
 import { pullChanges } from './pullChanges';
@@ -11,6 +16,7 @@ async function pushFromHead(session: SyncSession): Promise<TypedRecord[]> {
   await session.accessStore(() => reconcileOpenSessions(store));
   // A merge keeps the content of a record that another device purged, and a push would return it.
   await purgeExpiredRecordsInBatches(store);
+  await session.accessStore(() => eraseValuesOfPurgedFields(store));
   await enqueueRestoredAttachments(session);
   const oversizedRecords = await pushChanges(session);
   await requestMissingAttachments(session);

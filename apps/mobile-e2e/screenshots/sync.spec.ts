@@ -91,6 +91,7 @@ test('sync sheets and errors', async ({ app, relay }) => {
   await expect(app.getByText('Sync paused')).toBeVisible();
   await app.captureScreen('sync-row');
   await app.openTab('Home');
+  await expect(app.getByText(/^Sync has stopped/)).toBeVisible();
   await app.captureScreen('sync-home-error');
   await openSyncScreen(app);
   await app.captureScreen('sync-paused');

@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 420,
+    maxHeight: 420,
     aspectRatio: 1,
     overflow: 'hidden',
     borderRadius: radius.sheet,

@@ -8,12 +8,16 @@ import { useCodeParser, type CodeInputProps } from './useCodeParser';
 export function CodeTextForm({ onCode }: CodeInputProps): React.JSX.Element {
   const { clipboard } = useDeviceServices();
   const [text, setText] = useState('');
-  const { submitText, errorMessage } = useCodeParser((code) => {
+  const { submitText, errorMessage, clearError } = useCodeParser((code) => {
     // The code holds the group key, so it must not stay in the clipboard.
     clipboard.setText('');
     onCode(code);
   });
-  const [pasteText] = useAction(async () => setText(await clipboard.getText()));
+  const changeText = (newText: string): void => {
+    setText(newText);
+    clearError();
+  };
+  const [pasteText] = useAction(async () => changeText(await clipboard.getText()));
 
   return (
     <ScrollContent gap="lg">
@@ -28,7 +32,7 @@ export function CodeTextForm({ onCode }: CodeInputProps): React.JSX.Element {
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
-        onChangeText={setText}
+        onChangeText={changeText}
         style={styles.input}
       />
       <Row gap="sm" isWrapping>

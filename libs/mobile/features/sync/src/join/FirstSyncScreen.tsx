@@ -1,6 +1,5 @@
 import { useLiveQuery } from '@covey/mobile/core';
 import {
-  accentColors,
   Button,
   EmptyState,
   ModalHeader,
@@ -10,10 +9,10 @@ import {
 } from '@covey/mobile/ui';
 import { getSyncState } from '@covey/storage';
 import Check from 'lucide-react-native/icons/check';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Tablet from 'lucide-react-native/icons/tablet';
+import { SyncErrorState } from '../status/SyncErrorState';
 import { SYNC_ERROR_TEXTS } from '../status/syncErrorText';
 import { useSyncService, useSyncStatus } from '../SyncProvider';
 
@@ -23,15 +22,7 @@ function FirstSyncProgress(): React.JSX.Element {
 
   if (status.name === 'offline' || status.name === 'error') {
     const errorText = SYNC_ERROR_TEXTS[status.name === 'error' ? status.errorCode : 'unreachable'];
-    return (
-      <EmptyState
-        icon={CloudAlert}
-        color={accentColors.amber}
-        title={errorText.title}
-        message={errorText.message}
-        action={{ label: 'Retry', onPress: () => service.restartEngine() }}
-      />
-    );
+    return <SyncErrorState errorText={errorText} onRetry={() => service.restartEngine()} />;
   }
   const progress = status.name === 'syncing' ? status.progress : null;
   return (

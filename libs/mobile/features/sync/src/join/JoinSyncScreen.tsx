@@ -1,16 +1,9 @@
-import {
-  accentColors,
-  EmptyState,
-  ProgressState,
-  Screen,
-  SegmentedControl,
-  useGoBack,
-} from '@covey/mobile/ui';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import { ProgressState, Screen, SegmentedControl, useGoBack } from '@covey/mobile/ui';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useState } from 'react';
+import { SyncErrorState } from '../status/SyncErrorState';
 import { CodeScanner } from './CodeScanner';
 import { CodeTextForm } from './CodeTextForm';
 import { useJoinAttempt } from './useJoinAttempt';
@@ -55,12 +48,9 @@ export function JoinSyncScreen(): React.JSX.Element {
         />
       )}
       {step.name === 'failed' && (
-        <EmptyState
-          icon={CloudAlert}
-          color={accentColors.amber}
-          title={step.errorText.title}
-          message={step.errorText.message}
-          action={{ label: 'Retry', onPress: () => retryJoin(step.code) }}
+        <SyncErrorState
+          errorText={step.errorText}
+          onRetry={() => retryJoin(step.code)}
           secondaryAction={{ label: 'Use another code', onPress: returnToInput }}
         />
       )}

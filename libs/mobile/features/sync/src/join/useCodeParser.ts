@@ -11,6 +11,7 @@ export interface CodeParser {
   /** Calls `onCode` if `text` is a pairing code, and sets `errorMessage` otherwise. */
   submitText: (text: string) => void;
   errorMessage: string | undefined;
+  clearError: () => void;
 }
 
 export function useCodeParser(onCode: CodeInputProps['onCode']): CodeParser {
@@ -26,5 +27,5 @@ export function useCodeParser(onCode: CodeInputProps['onCode']): CodeParser {
     }
   };
 
-  return { submitText, errorMessage };
+  return { submitText, errorMessage, clearError: () => setErrorMessage(undefined) };
 }

@@ -1,7 +1,5 @@
-import { formatList } from '@covey/mobile/core';
+import { formatList, useWakeLock } from '@covey/mobile/core';
 import {
-  accentColors,
-  EmptyState,
   ModalHeader,
   Notice,
   Row,
@@ -12,8 +10,8 @@ import {
   Text,
   useGoBack,
 } from '@covey/mobile/ui';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { SyncErrorState } from '../status/SyncErrorState';
 import { PairingQrCode } from './PairingQrCode';
 import { PairingTextCode } from './PairingTextCode';
 import { useInvitation } from './useInvitation';
@@ -34,17 +32,12 @@ export function PairDeviceScreen(): React.JSX.Element {
   const { codeText, pairedDeviceNames, errorText, retryInvitation } = useInvitation();
   const hasPaired = pairedDeviceNames.length > 0;
   const header = <ModalHeader confirmAction={{ label: 'Done', onPress: goBack }} />;
+  useWakeLock();
 
   if (errorText !== null) {
     return (
       <Screen header={header}>
-        <EmptyState
-          icon={CloudAlert}
-          color={accentColors.amber}
-          title={errorText.title}
-          message={errorText.message}
-          action={{ label: 'Retry', onPress: retryInvitation }}
-        />
+        <SyncErrorState errorText={errorText} onRetry={retryInvitation} />
       </Screen>
     );
   }

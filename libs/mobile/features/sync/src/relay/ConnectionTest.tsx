@@ -5,6 +5,7 @@ import {
   Notice,
   Stack,
   useAction,
+  useAnnouncement,
   type NoticeProps,
 } from '@covey/mobile/ui';
 import { checkRelayHealth, parseRelayUrl } from '@covey/sync';
@@ -15,6 +16,8 @@ import { getSyncErrorText } from '../status/syncErrorText';
 export function ConnectionTest({ address }: { address: string }): React.JSX.Element {
   const { buildSettings, relayTransport } = useDeviceServices();
   const [result, setResult] = useState<{ address: string; notice: NoticeProps } | null>(null);
+  // An error notice announces itself.
+  useAnnouncement(result?.notice.kind === 'success' ? result.notice.message : undefined);
 
   const [testConnection, isTesting] = useAction(async () => {
     setResult(null);
@@ -29,7 +32,7 @@ export function ConnectionTest({ address }: { address: string }): React.JSX.Elem
   });
 
   return (
-    <Stack gap="md" aria-live="polite">
+    <Stack gap="md">
       <Button
         label="Test connection"
         variant="secondary"

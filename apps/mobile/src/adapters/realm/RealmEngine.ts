@@ -38,10 +38,12 @@ export class RealmEngine implements DatabaseEngine {
             ]),
           );
 
+    // Iterating live results runs the query twice, and `slice` creates an object for every match.
+    const snapshot = sortedMatches.snapshot();
     const rows: UntypedRow[] = [];
-    // `slice` would first create an object for every match.
-    for (const object of sortedMatches) {
-      if (rows.length === limit) break;
+    while (rows.length !== limit) {
+      const object = snapshot[rows.length];
+      if (object === undefined) break;
       rows.push(copyColumns(object, columns));
     }
     return rows;

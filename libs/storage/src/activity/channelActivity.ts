@@ -8,11 +8,11 @@ import {
 } from '@covey/domain';
 import { listFronterIds } from '../front';
 import { findPage } from '../queries';
-import type { RecordReader } from '../records';
+import { getEpochDay, type RecordReader } from '../records';
 import { buildPeriodCondition } from './periodQueries';
 
-/** Up to this count, reading the messages is faster than scanning the table once per channel. */
-const MAX_READ_MESSAGE_COUNT = 500;
+/** For up to this many days, the index of `createdDay` is faster than a scan of the table. */
+const MAX_INDEX_LOOKUP_DAY_COUNT = 8;
 
 function countMessagesPerChannel(
   reader: RecordReader,
@@ -20,16 +20,17 @@ function countMessagesPerChannel(
   period: AwayPeriod,
 ): number[] {
   const createdAt = buildPeriodCondition(period);
-  const messages = reader.findRows('Message', {
-    where: { createdAt },
-    select: ['channelId'],
-    limit: MAX_READ_MESSAGE_COUNT,
-  });
-  return channelIds.map((channelId) =>
-    messages.length < MAX_READ_MESSAGE_COUNT
-      ? messages.filter((message) => message.channelId === channelId).length
-      : reader.countRecords('Message', { createdAt, channelId }),
+  const firstDay = getEpochDay(period.start);
+  const dayCount = getEpochDay(period.end ?? Infinity) - firstDay + 1;
+  if (dayCount > MAX_INDEX_LOOKUP_DAY_COUNT) {
+    return channelIds.map((channelId) => reader.countRecords('Message', { createdAt, channelId }));
+  }
+
+  const messages = Array.from({ length: dayCount }, (_, index) => firstDay + index).flatMap(
+    (createdDay) =>
+      reader.findRows('Message', { where: { createdDay, createdAt }, select: ['channelId'] }),
   );
+  return channelIds.map((id) => messages.filter(({ channelId }) => channelId === id).length);
 }
 
 /**

@@ -9,12 +9,17 @@ import { buildPeriodCondition } from './periodQueries';
 
 /** Returns the habits that were checked during `period`, with the number of days checked. */
 export function listHabitActivity(reader: RecordReader, period: AwayPeriod): HabitActivity[] {
+  const completions = reader.findRows('HabitCompletion', {
+    where: { createdAt: buildPeriodCondition(period) },
+    select: ['habitId', 'date'],
+  });
   return reader
     .findRows('Habit', { select: ['id', 'name', 'color'] })
     .map((habit) => {
-      const where = { habitId: habit.id, createdAt: buildPeriodCondition(period) };
-      const completions = reader.findRows('HabitCompletion', { where, select: ['date'] });
-      return { ...habit, dayCount: new Set(completions.map(({ date }) => date)).size };
+      const dates = completions
+        .filter(({ habitId }) => habitId === habit.id)
+        .map(({ date }) => date);
+      return { ...habit, dayCount: new Set(dates).size };
     })
     .filter(({ dayCount }) => dayCount > 0)
     .sort((first, second) => compareNames(first.name, second.name));

@@ -4,6 +4,7 @@ import {
   type RecordOf,
   type RecordType,
 } from '@covey/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Row } from '../database';
 
 /** `effectiveEnd` of an open session. Realm scans a column without nulls several times faster. */
@@ -13,6 +14,11 @@ type DerivedColumns<Type extends RecordType> = Omit<
   Row<Type>,
   keyof RecordOf<Type> | 'isRestorable'
 >;
+
+/** Returns the number of whole UTC days from the epoch to `time`. */
+export function getEpochDay(time: number): number {
+  return Math.floor(time / millisecondsInDay);
+}
 
 function buildSearchText(...texts: (string | null)[]): string {
   return normalizeSearchText(texts.filter((text) => text !== null).join('\n'));
@@ -44,6 +50,7 @@ export const COLUMN_DERIVERS: {
   Channel: () => ({}),
   Message: (message) => ({
     attachmentName: getAttachmentName(message),
+    createdDay: getEpochDay(Date.parse(message.createdAt)),
     searchText: buildSearchText(message.text),
   }),
   // A match in a hidden body would reveal that the body contains the search term.

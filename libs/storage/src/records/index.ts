@@ -1,6 +1,6 @@
 export { eraseValuesOfPurgedFields } from './customFieldValues';
 export * from './deletion';
-export { OPEN_SESSION_END } from './derivedColumns';
+export { getEpochDay, OPEN_SESSION_END } from './derivedColumns';
 export * from './incomingRecords';
 export * from './localValues';
 export * from './openRecordStore';

@@ -40,30 +40,36 @@ function convertFields(
   return target;
 }
 
-function encodeColumns<Type extends RecordType>(
+function deriveColumns<Type extends RecordType>(
   type: Type,
   record: RecordOf<Type>,
-  fieldColumns: readonly string[],
-): object {
-  const row = convertFields(type, record, encodeValue, fieldColumns);
-  row.isRestorable = record.deleted && !isPurged(type, record);
-  return Object.assign(row, COLUMN_DERIVERS[type](record));
+): Record<string, unknown> {
+  const isRestorable = record.deleted && !isPurged(type, record);
+  return Object.assign(COLUMN_DERIVERS[type](record), { isRestorable });
 }
 
 export function encodeRow<Type extends RecordType>(type: Type, record: RecordOf<Type>): Row<Type> {
-  return encodeColumns(type, record, FIELD_COLUMNS[type]) as Row<Type>;
+  return Object.assign(
+    convertFields(type, record, encodeValue),
+    deriveColumns(type, record),
+  ) as Row<Type>;
 }
 
-/** Returns the derived columns of `current`, and its field columns that differ from `previous`. */
+/** Returns the columns of `current` that differ from those of `previous`. */
 export function encodeChangedColumns<Type extends RecordType>(
   type: Type,
   previous: RecordOf<Type>,
   current: RecordOf<Type>,
 ): Partial<Row<Type>> {
-  const changedColumns = FIELD_COLUMNS[type].filter(
+  const changedFields = FIELD_COLUMNS[type].filter(
     (column) => !isEqual(Reflect.get(previous, column), Reflect.get(current, column)),
   );
-  return encodeColumns(type, current, changedColumns);
+  const columns = convertFields(type, current, encodeValue, changedFields);
+  const previousDerivedColumns = deriveColumns(type, previous);
+  for (const [column, value] of Object.entries(deriveColumns(type, current))) {
+    if (value !== previousDerivedColumns[column]) columns[column] = value;
+  }
+  return columns as Partial<Row<Type>>;
 }
 
 export function decodeRow<Type extends RecordType>(type: Type, row: object): RecordOf<Type> {

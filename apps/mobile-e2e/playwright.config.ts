@@ -6,7 +6,7 @@ const PREVIEW_PORT = 8082;
 const PREVIEW_DIRECTORY = 'dist/preview';
 
 // Set PREVIEW_URL to test the server of `npm run dev` and skip the production export.
-const { PREVIEW_URL } = process.env;
+const { PREVIEW_URL }: NodeJS.Dict<string> = process.env;
 
 const screenshotProjects = (['light', 'dark'] as const).flatMap((colorScheme) => [
   { name: `screenshots-${colorScheme}`, use: { colorScheme } },

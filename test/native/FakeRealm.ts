@@ -46,8 +46,8 @@ class FakeResults {
     return new FakeResults(this.findRows, { ...this.query, orderBy });
   }
 
-  [Symbol.iterator](): Iterator<UntypedRow> {
-    return this.findRows(this.query).values();
+  snapshot(): UntypedRow[] {
+    return this.findRows(this.query);
   }
 }
 

@@ -16,13 +16,18 @@ export function openInvitation({ service, sodium }: PairingDevice): Promise<Test
   const controller = new AbortController();
   const grantedNames: string[] = [];
   return new Promise((resolve, reject) => {
-    function close(): Promise<unknown> {
+    function closeInvitation(): Promise<unknown> {
       controller.abort();
       return closure;
     }
     const listener = {
       onCodeReady: (codeText: string) =>
-        resolve({ codeText, code: parsePairingCode(sodium, codeText, true), grantedNames, close }),
+        resolve({
+          codeText,
+          code: parsePairingCode(sodium, codeText, true),
+          grantedNames,
+          close: closeInvitation,
+        }),
       onDeviceGranted: (deviceName: string) => grantedNames.push(deviceName),
     };
     const closure = service.hostInvitation(listener, controller.signal).catch(reject);

@@ -13,7 +13,7 @@ export const MISSING_CHROMIUM_MESSAGE =
   'Chromium was not found: put chromium on PATH or set CHROMIUM_PATH';
 
 export function findChromium(): string | undefined {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH, PATH = '' }: NodeJS.Dict<string> = process.env;
   const candidates = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
     : PATH.split(delimiter).flatMap((directory) =>

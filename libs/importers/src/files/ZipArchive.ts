@@ -1,9 +1,12 @@
 import { ValidationError } from '@covey/domain';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { REFUSAL_TEXTS } from '../report/refusalTexts';
+import { findEntryOffset } from './findEntryOffset';
+import { inflateChunks } from './inflateChunks';
 import { MAX_IMPORT_BYTE_LENGTH, MAX_UNPACKED_BYTE_LENGTH, MEBIBYTE } from './limits';
 
 export const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const DEFLATE_METHOD = 8;
 const READ_AHEAD_BYTE_LENGTH = 8 * MEBIBYTE;
 
 export function isZipFile(bytes: Uint8Array): boolean {
@@ -33,6 +36,7 @@ function isOverLimit({ size, originalSize }: UnzipFileInfo): boolean {
 
 /** A ZIP in memory. Entries are unpacked on demand, and never past their declared size. */
 export class ZipArchive {
+  private readonly entries: UnzipFileInfo[];
   private readonly byteLengthsByPath: Map<string, number>;
   private unpackedEntries = new Map<string, Uint8Array>();
 
@@ -43,6 +47,7 @@ export class ZipArchive {
     if (unpackedByteLength > MAX_UNPACKED_BYTE_LENGTH || entries.some(isOverLimit)) {
       throw new ValidationError(REFUSAL_TEXTS.archiveTooLarge);
     }
+    this.entries = entries;
     this.byteLengthsByPath = new Map(entries.map((entry) => [entry.name, entry.originalSize]));
   }
 
@@ -66,6 +71,22 @@ export class ZipArchive {
     const entryBytes = this.unpackedEntries.get(path) ?? null;
     this.unpackedEntries.delete(path);
     return entryBytes;
+  }
+
+  /** Yields an entry in chunks of any length. Throws a `ValidationError` if it is damaged. */
+  *streamEntry(path: string): Generator<Uint8Array> {
+    const entryIndex = this.entries.map(({ name }) => name).lastIndexOf(path);
+    const entry = this.entries[entryIndex];
+    if (entry === undefined) throw new Error(`The archive has no entry at path ${path}`);
+
+    const offset = findEntryOffset(this.bytes, entryIndex);
+    if (offset !== null && entry.compression === DEFLATE_METHOD) {
+      yield* inflateChunks(this.bytes.subarray(offset, offset + entry.size), entry.originalSize);
+      return;
+    }
+    const entryBytes = this.readEntry(path);
+    if (entryBytes === null) throw new ValidationError(REFUSAL_TEXTS.damagedArchive);
+    yield entryBytes;
   }
 
   private limitReadAhead(paths: string[]): string[] {

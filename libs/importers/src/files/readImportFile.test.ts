@@ -66,6 +66,11 @@ it.each([
   ['an empty file', '', 'is empty'],
   ['truncated JSON', encodeFile(buildSimplyPluralExport()).slice(0, -20), 'cut off'],
   ['a truncated ZIP', buildZip({ 'ash.png': PNG_BYTES }).slice(0, -30), 'ZIP is incomplete'],
+  [
+    'a ZIP entry whose damage follows invalid JSON',
+    buildZipWithDeclaredSize(['pluralport.json'], 199_999),
+    'ZIP is incomplete',
+  ],
   ['an image', PNG_BYTES, 'doesn’t recognize'],
   ['JSON with only frontHistory', { frontHistory: [{ _id: 'front' }] }, 'doesn’t recognize'],
   ['a ZIP of other files', buildZip({ 'readme.txt': 'Hello' }), 'doesn’t recognize'],

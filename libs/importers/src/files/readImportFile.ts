@@ -29,6 +29,16 @@ function* iterateChunks(
   }
 }
 
+function* iterateEntryChunks(archive: ZipArchive, path: string, control: TaskControl): ByteChunks {
+  for (const bytes of archive.streamEntry(path)) {
+    yield* iterateChunks(
+      bytes.length,
+      (position) => bytes.subarray(position, position + CHUNK_BYTE_LENGTH),
+      control,
+    );
+  }
+}
+
 async function joinChunks(chunks: ByteChunks, byteLength: number): Promise<Uint8Array> {
   const bytes = new Uint8Array(byteLength);
   let position = 0;
@@ -60,6 +70,21 @@ async function parseJsonFile(chunks: ByteChunks): Promise<ImportSource> {
   });
 }
 
+async function parseJsonEntry(
+  archive: ZipArchive,
+  path: string,
+  control: TaskControl,
+): Promise<ImportSource> {
+  try {
+    return await parseJsonFile(iterateEntryChunks(archive, path, control));
+  } catch (error) {
+    if (!(error instanceof ValidationError)) throw error;
+    // A damaged entry can yield invalid JSON first. Inflating all of it throws the actual cause.
+    for (const chunk of iterateEntryChunks(archive, path, control)) await chunk;
+    throw error;
+  }
+}
+
 function getDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf('/') + 1);
 }
@@ -87,15 +112,8 @@ async function parseArchive(archive: ZipArchive, control: TaskControl): Promise<
 
   const sources: ImportSource[] = [];
   for (const path of documentPaths) {
-    const bytes = archive.readEntry(path);
-    if (bytes === null) throw new ValidationError(REFUSAL_TEXTS.damagedArchive);
-    const chunks = iterateChunks(
-      bytes.length,
-      (position) => bytes.subarray(position, position + CHUNK_BYTE_LENGTH),
-      control,
-    );
     sources.push({
-      ...(await parseJsonFile(chunks)),
+      ...(await parseJsonEntry(archive, path, control)),
       archive,
       archiveDirectory: getDirectory(path),
     });

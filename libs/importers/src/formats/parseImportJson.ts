@@ -1,6 +1,7 @@
 import { ValidationError } from '@covey/domain';
 import { decodeJson, type ByteChunks } from '../files/decodeJson';
 import { listRows, readObject, type JsonObject } from '../parsing/jsonValues';
+import { StringPool } from '../parsing/StringPool';
 import { REFUSAL_TEXTS } from '../report/refusalTexts';
 import type { WarningCounter } from '../report/WarningCounter';
 import type { ImportFormat } from '../source/ImportSource';
@@ -60,10 +61,11 @@ export async function parseImportJson(
   chunks: ByteChunks,
   warnings: WarningCounter,
 ): Promise<{ format: ImportFormat; data: SourceData }> {
+  const rowContext = { warnings, idPool: new StringPool() };
   const convertersByPath = new Map(
     STREAMED_COLLECTIONS.map((collection) => [
       collection.path,
-      (row: unknown) => collection.convertRow(row, warnings),
+      (row: unknown) => collection.convertRow(row, rowContext),
     ]),
   );
   const file = readObject(await decodeJson(chunks, convertersByPath));

@@ -11,6 +11,12 @@ function parseEpochNumber(value: number): number {
   return value >= 1e9 && value < 1e10 ? value * 1000 : value;
 }
 
+/** Returns null unless `text` is exactly what `toISOString` writes, as most exported times are. */
+function parseCanonicalTime(text: string): number | null {
+  const date = new Date(text);
+  return date.toJSON() === text ? date.getTime() : null;
+}
+
 function parseTimeText(text: string): number {
   if (DECIMAL_PATTERN.test(text)) return parseEpochNumber(Number(text));
   const [, date, time = '00:00', fraction = '0', zone = 'Z'] = ISO_PATTERN.exec(text) ?? [];
@@ -25,7 +31,7 @@ function parseFirebaseTime(value: JsonObject): number {
 
 function convertToMilliseconds(value: unknown): number {
   if (typeof value === 'number') return parseEpochNumber(value);
-  if (typeof value === 'string') return parseTimeText(value.trim());
+  if (typeof value === 'string') return parseCanonicalTime(value) ?? parseTimeText(value.trim());
   return isJsonObject(value) ? parseFirebaseTime(value) : NaN;
 }
 

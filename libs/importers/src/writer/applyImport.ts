@@ -27,11 +27,8 @@ export interface ImportOptions extends TaskControl {
 }
 
 /** The import clock loses to every user write, so an edit or deletion on any device wins. */
-function insertRecord(
-  store: RecordStore,
-  { type, id, fields, ...record }: ImportRecord,
-  now: number,
-): void {
+function insertRecord(store: RecordStore, record: ImportRecord, now: number): void {
+  const { type, id, fields } = record;
   const createdAt = formatTime(record.time ?? now);
   const metadata = {
     id,

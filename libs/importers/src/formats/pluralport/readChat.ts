@@ -36,10 +36,10 @@ const reactionSchema = z.object({
 export const CONVERSATION_MESSAGES = new StreamedCollection(
   'chat.messages',
   messageSchema,
-  (row): SourceMessage & { assetIds?: string[] } => ({
+  (row, { idPool }): SourceMessage & { assetIds?: string[] } => ({
     id: row.id,
-    channelId: row.conversation_id,
-    authorId: row.author_member_id,
+    channelId: idPool.internString(row.conversation_id),
+    authorId: idPool.internString(row.author_member_id),
     text: row.body,
     time: row.created_at,
     editedAt: row.edited_at,

@@ -3,7 +3,7 @@ import { groupItems, joinParagraphs } from '../../parsing/collections';
 import { convertSwitches } from '../../parsing/convertSwitches';
 import type { JsonObject } from '../../parsing/jsonValues';
 import { readRows } from '../../parsing/readRows';
-import { StreamedCollection } from '../../parsing/StreamedCollection';
+import { StreamedCollection, type RowContext } from '../../parsing/StreamedCollection';
 import {
   optionalText,
   optionalTime,
@@ -46,7 +46,7 @@ const commentSchema = recordSchema.extend({
 /** The first session takes the period's id, so the period's comments attach to it. */
 function convertPeriod(
   row: z.output<typeof periodSchema>,
-  warnings: WarningCounter,
+  { warnings, idPool }: RowContext,
 ): SourceSession[] {
   if (row.assignments.length === 0) warnings.addWarning('unsupportedData');
   return readRows(row.assignments, assignmentSchema, warnings)
@@ -56,9 +56,10 @@ function convertPeriod(
     )
     .map((assignment, index) => ({
       id: index === 0 ? row.id : `${row.id}/${assignment.member_id}`,
-      memberId: assignment.member_id,
+      memberId: idPool.internString(assignment.member_id),
       start: row.started_at,
-      ...row.ended_at,
+      end: row.ended_at.end,
+      isOpen: row.ended_at.isOpen,
       isCofront: row.extensions.is_cofront,
       note: joinParagraphs(row.status, row.note, assignment.note),
     }));

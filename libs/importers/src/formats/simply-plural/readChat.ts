@@ -9,7 +9,7 @@ import {
   type JsonObject,
 } from '../../parsing/jsonValues';
 import { readRows } from '../../parsing/readRows';
-import { StreamedCollection } from '../../parsing/StreamedCollection';
+import { StreamedCollection, type RowContext } from '../../parsing/StreamedCollection';
 import { optionalText, optionalTime, readText, requiredText } from '../../parsing/valueSchemas';
 import type { WarningCounter } from '../../report/WarningCounter';
 import type { SourceData, SourceMessage } from '../../source/SourceData';
@@ -31,11 +31,14 @@ const messageSchema = z.object({
   iv: optionalText,
 });
 
-function convertMessage(row: z.output<typeof messageSchema>): SourceMessage {
+function convertMessage(
+  row: z.output<typeof messageSchema>,
+  { idPool }: RowContext,
+): SourceMessage {
   return {
     id: row._id,
-    channelId: row.channel,
-    authorId: row.writer ?? row.sender,
+    channelId: idPool.internString(row.channel),
+    authorId: idPool.internString(row.writer ?? row.sender),
     text: row.message,
     time: row.writtenAt ?? row.timestamp ?? row.updatedAt,
     editedAt: row.updatedAt === row.writtenAt ? null : row.updatedAt,

@@ -48,9 +48,9 @@ interface HistoryRow extends Omit<SourceSession, 'memberId'> {
 export const FRONT_HISTORY = new StreamedCollection(
   'frontHistory',
   historySchema,
-  (row): HistoryRow => ({
+  (row, { idPool }): HistoryRow => ({
     id: row._id,
-    memberId: row.member,
+    memberId: idPool.internString(row.member),
     start: row.startTime,
     end: row.endTime,
     isOpen: readFlag(row.live),

@@ -46,7 +46,8 @@ const UNTRANSPILED_MOBILE_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 30_000,
+  // With an empty cache, the first render in a file also transforms React Native's lazy modules.
+  testTimeout: 180_000,
   projects: [
     {
       ...nodeConfig,

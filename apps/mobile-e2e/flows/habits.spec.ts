@@ -46,6 +46,7 @@ test('restores who checked a habit and when with Undo', async ({ app }) => {
 });
 
 test('treats a double tap as one check', async ({ app }) => {
+  await app.getByRole('checkbox', 'Meds').hover();
   await app.page.clock.pauseAt('2027-01-08T08:50:00Z');
 
   await app.getByRole('checkbox', 'Meds').dblclick();

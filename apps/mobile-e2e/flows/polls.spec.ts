@@ -53,13 +53,16 @@ test('acceptance 7: a poll moves to Closed at its expiry, and voting is disabled
 });
 
 test('closes on screen between two full minutes', async ({ app }) => {
+  await app.getByRole('button', 'In 1 hour').hover();
   await app.page.clock.pauseAt('2027-01-08T15:00:30Z');
   await app.pressButton('In 1 hour');
   await app.page.clock.resume();
   await saveAndOpenPoll(app);
-  await app.page.clock.pauseAt('2027-01-08T16:00:29Z');
+  await app.page.clock.pauseAt('2027-01-08T16:00:01Z');
+  await app.page.clock.resume();
   await expect(app.getByText('Closes within a minute')).toBeVisible();
 
+  await app.page.clock.pauseAt('2027-01-08T16:00:29Z');
   await app.page.clock.resume();
 
   await expect(app.getByText('Closed just now')).toBeVisible();

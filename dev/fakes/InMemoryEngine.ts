@@ -92,8 +92,13 @@ export class InMemoryEngine implements DatabaseEngine {
   }
 
   upsertRow(table: TableName, row: UntypedRow): void {
-    const id = String(row.id);
-    this.replaceRow(table, id, { ...this.getTable(table).get(id), ...replaceLoneSurrogates(row) });
+    this.replaceRow(table, String(row.id), replaceLoneSurrogates(row));
+  }
+
+  updateRow(table: TableName, id: string, columns: UntypedRow): void {
+    const row = this.getTable(table).get(id);
+    if (row === undefined) throw new Error(`No ${table} row has id ${id}`);
+    this.upsertRow(table, { ...row, ...columns });
   }
 
   deleteRow(table: TableName, id: string): void {

@@ -61,6 +61,35 @@ function defineContractTests(createEngine) {
     );
   });
 
+  it('rejects an update of an unknown id', () => {
+    const updateUnknownRow = () => database.updateColumns('SyncState', 'z', { lastCursor: 1 });
+
+    expect(() => database.runTransaction(updateUnknownRow)).toThrow('No SyncState row has id z');
+  });
+
+  it('updates a row that was deleted and inserted again after its last read', () => {
+    database.runTransaction(() => {
+      database.getRecord('SyncState', 'a');
+      database.deleteRecord('SyncState', 'a');
+      database.upsertRecord('SyncState', buildRow('a'));
+      database.updateColumns('SyncState', 'a', { lastCursor: 9 });
+    });
+
+    expect(database.getRecord('SyncState', 'a').lastCursor).toBe(9);
+  });
+
+  it('rejects an update of a row that was read before its insert was rolled back', () => {
+    const insertReadAndThrow = () => {
+      database.upsertRecord('SyncState', buildRow('z'));
+      database.getRecord('SyncState', 'z');
+      throw new Error('Aborted');
+    };
+    const updateRow = () => database.updateColumns('SyncState', 'z', { lastCursor: 1 });
+    expect(() => database.runTransaction(insertReadAndThrow)).toThrow('Aborted');
+
+    expect(() => database.runTransaction(updateRow)).toThrow('No SyncState row has id z');
+  });
+
   it('clears a column when an upsert writes null', () => {
     insertRows(buildRow('a', { lastSyncedAt: null }));
 

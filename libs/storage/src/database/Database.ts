@@ -1,4 +1,4 @@
-import type { DatabaseEngine, EngineQuery } from './DatabaseEngine';
+import type { DatabaseEngine, EngineQuery, UntypedRow } from './DatabaseEngine';
 import { listConditions, type SelectQuery, type Where } from './query';
 import { TABLES, type ColumnName, type Row, type TableName } from './tables';
 
@@ -50,7 +50,7 @@ export class Database {
     columns: Partial<Row<Table>>,
   ): void {
     this.markChanged(table);
-    this.engine.upsertRow(table, { ...columns, id });
+    this.engine.updateRow(table, id, columns as UntypedRow);
   }
 
   deleteRecord(table: TableName, id: string): void {

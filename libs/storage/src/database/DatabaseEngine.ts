@@ -15,8 +15,10 @@ export interface DatabaseEngine {
   getRow(table: TableName, id: string, columns: readonly string[]): UntypedRow | null;
   findRows(table: TableName, query: EngineQuery): UntypedRow[];
   countRows(table: TableName, conditions: Condition[]): number;
-  /** A new row needs every column. An existing row keeps the columns that `row` omits. */
+  /** `row` has every column. */
   upsertRow(table: TableName, row: UntypedRow): void;
+  /** Keeps the columns that `columns` omits. Throws if no row has `id`. */
+  updateRow(table: TableName, id: string, columns: UntypedRow): void;
   /** Does nothing if no row has `id`. */
   deleteRow(table: TableName, id: string): void;
   beginTransaction(): void;

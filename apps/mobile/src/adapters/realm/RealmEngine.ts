@@ -19,11 +19,16 @@ function copyColumns(object: UntypedRow, columns: readonly string[]): UntypedRow
 }
 
 export class RealmEngine implements DatabaseEngine {
+  /** Saves `updateRow` a second lookup of the row that its caller has just read. */
+  private lastRead: { table: TableName; id: string; object: UntypedRow } | null = null;
+
   constructor(readonly realm: Realm) {}
 
   getRow(table: TableName, id: string, columns: readonly string[]): UntypedRow | null {
     const object = this.realm.objectForPrimaryKey<UntypedRow>(table, id);
-    return object === null ? null : copyColumns(object, columns);
+    if (object === null) return null;
+    this.lastRead = { table, id, object };
+    return copyColumns(object, columns);
   }
 
   findRows(table: TableName, { conditions, orderBy, limit, columns }: EngineQuery): UntypedRow[] {
@@ -57,7 +62,17 @@ export class RealmEngine implements DatabaseEngine {
     this.realm.create(table, row, Realm.UpdateMode.All);
   }
 
+  updateRow(table: TableName, id: string, columns: UntypedRow): void {
+    const object =
+      this.lastRead?.table === table && this.lastRead.id === id
+        ? this.lastRead.object
+        : this.realm.objectForPrimaryKey<UntypedRow>(table, id);
+    if (object === null) throw new Error(`No ${table} row has id ${id}`);
+    Object.assign(object, columns);
+  }
+
   deleteRow(table: TableName, id: string): void {
+    this.lastRead = null;
     const object = this.realm.objectForPrimaryKey<UntypedRow>(table, id);
     if (object !== null) this.realm.delete(object);
   }
@@ -71,6 +86,7 @@ export class RealmEngine implements DatabaseEngine {
   }
 
   rollbackTransaction(): void {
+    this.lastRead = null;
     if (this.realm.isInTransaction) this.realm.cancelTransaction();
   }
 

@@ -1,6 +1,11 @@
 import type { TypedRecord } from '@covey/domain';
 import type { Envelope } from '@covey/relay-protocol';
-import { mergePulledRecord, recordDeviceChange } from '@covey/storage';
+import {
+  MAX_PAYLOAD_BYTE_LENGTH,
+  mergePulledRecord,
+  recordDeviceChange,
+  yieldToEventLoop,
+} from '@covey/storage';
 import type { LogEntry, LogPosition } from '../log/EncryptedLog';
 import { throwIfCancelled } from '../SyncError';
 import { completeAttachmentTransfer, prepareRequestedUploads } from './attachmentTransfer';
@@ -60,6 +65,9 @@ export async function applyEnvelopes(
       await prepareEntry(session, entry, writes);
       position = { seq: entry.seq, nonce: entry.nonce };
     }
+    // The UI runs between the decryption of a large batch and its merge.
+    const ciphertextLength = envelopes.reduce((sum, { ciphertext }) => sum + ciphertext.length, 0);
+    if (ciphertextLength >= MAX_PAYLOAD_BYTE_LENGTH) await yieldToEventLoop();
   } finally {
     await session.commitPosition(position, () => {
       for (const operation of writes.operations) operation();

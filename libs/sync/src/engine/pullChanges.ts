@@ -3,12 +3,15 @@ import { MAX_PAYLOAD_BYTE_LENGTH, yieldToEventLoop } from '@covey/storage';
 import { applyEnvelopes } from './applyEnvelopes';
 import type { SyncSession } from './SyncSession';
 
-/** Small envelopes share a transaction, because a commit costs more than merging a record. */
+/** Two full envelopes. A longer transaction would block the UI for longer. */
+const TRANSACTION_CIPHERTEXT_LENGTH = 2 * MAX_PAYLOAD_BYTE_LENGTH;
+
+/** Envelopes share a transaction, because a commit costs as much as merging a hundred records. */
 function groupIntoTransactions(envelopes: Envelope[]): Envelope[][] {
   const groups: Envelope[][] = [];
   let groupLength = Infinity;
   for (const envelope of envelopes) {
-    if (groupLength >= MAX_PAYLOAD_BYTE_LENGTH) {
+    if (groupLength >= TRANSACTION_CIPHERTEXT_LENGTH) {
       groups.push([]);
       groupLength = 0;
     }

@@ -8,7 +8,6 @@ import {
 import {
   reconcileOpenSessions,
   throwIfCancelled,
-  WRITE_BATCH_SIZE,
   type AttachmentStore,
   type RecordStore,
   type TaskControl,
@@ -80,7 +79,6 @@ export async function applyImport(
             store.updateRecordAutomatically<RecordType>(record.type, record.id, write.values);
           }
         },
-        batchSize: WRITE_BATCH_SIZE,
         runBatch: (writeBatch) => {
           reportCompletedSteps();
           return runBatch(writeBatch);

@@ -12,8 +12,6 @@ import { PLACEHOLDER_ATTACHMENT, processRecords } from './processRecords';
 /** In the progress, storing a record is one step and storing an asset is this many. */
 export const ASSET_STEP_COUNT = 100;
 
-const PREVIEW_BATCH_SIZE = 1000;
-
 export interface ImportPreview {
   source: ImportSource;
   choices: ImportChoices;
@@ -38,7 +36,6 @@ export async function previewImport(
     saveRecord: () => {
       stepCount += 1;
     },
-    batchSize: PREVIEW_BATCH_SIZE,
     runBatch: async (planBatch) => {
       await yieldToEventLoop();
       throwIfCancelled(control);

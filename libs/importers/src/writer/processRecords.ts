@@ -1,4 +1,4 @@
-import type { BatchRunner } from '@covey/storage';
+import { WRITE_BATCH_SIZE, type BatchRunner } from '@covey/storage';
 import type { ImportAsset, ImportRecord } from '../normalizer/ImportRecord';
 import type { NormalizerContext } from '../normalizer/NormalizerContext';
 import { normalizeSource } from '../normalizer/normalizeSource';
@@ -18,8 +18,6 @@ export const PLACEHOLDER_ATTACHMENT: FileAttachment = {
 interface ImportEffects {
   storeAsset: (asset: ImportAsset, upcomingAssets: ImportAsset[]) => Promise<FileAttachment | null>;
   saveRecord: (record: ImportRecord, write: PlannedWrite) => void;
-  /** The number of records in each call of `runBatch`. */
-  batchSize: number;
   runBatch: BatchRunner;
 }
 
@@ -42,7 +40,7 @@ export async function processRecords(
   const planner = new WritePlanner(context.reader);
   const reportBuilder = new ReportBuilder(context);
 
-  for (const records of iterateBatches(normalizeSource(context), effects.batchSize)) {
+  for (const records of iterateBatches(normalizeSource(context), WRITE_BATCH_SIZE)) {
     const assets = listNeededAssets(planner, records);
     const attachments = new Map<ImportAsset, FileAttachment | null>();
     for (const [index, asset] of assets.entries()) {

@@ -1,5 +1,5 @@
 export * from './createRelayApp';
-export * from './describeError';
+export * from './formatErrorForLog';
 export * from './EnvelopeStore';
 export * from './RelayOptions';
 export * from './services/GroupSockets';

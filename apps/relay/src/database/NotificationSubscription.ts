@@ -1,5 +1,5 @@
 import {
-  describeError,
+  formatErrorForLog,
   type RelayLogger,
   type StoreEvent,
   type StoreListener,
@@ -72,7 +72,7 @@ export class NotificationSubscription {
     try {
       this.emitEvent(JSON.parse(payload) as StoreEvent);
     } catch (error) {
-      this.logger.warn(`Ignored a notification on ${EVENT_CHANNEL}: ${describeError(error)}`);
+      this.logger.warn(`Ignored a notification on ${EVENT_CHANNEL}: ${formatErrorForLog(error)}`);
     }
   }
 

@@ -4,7 +4,7 @@ import {
   DeviceSettingsStore,
   type DeviceServices,
 } from '@covey/mobile/core';
-import { AppLockGate } from '@covey/mobile/features/app-lock';
+import { AppLockBoundary } from '@covey/mobile/features/app-lock';
 import { SnackbarProvider, ThemeProvider } from '@covey/mobile/ui';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -24,7 +24,7 @@ export function App({ services }: { services: DeviceServices }): React.JSX.Eleme
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider>
-                <AppLockGate>
+                <AppLockBoundary>
                   <SessionGate>
                     <ErrorBoundary>
                       <SnackbarProvider>
@@ -32,7 +32,7 @@ export function App({ services }: { services: DeviceServices }): React.JSX.Eleme
                       </SnackbarProvider>
                     </ErrorBoundary>
                   </SessionGate>
-                </AppLockGate>
+                </AppLockBoundary>
               </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

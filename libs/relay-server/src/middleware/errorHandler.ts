@@ -1,7 +1,7 @@
 import { type ErrorResponse, RELAY_ERROR_STATUSES } from '@covey/relay-protocol';
 import type { ErrorRequestHandler } from 'express';
 import { z } from 'zod';
-import { describeError } from '../describeError';
+import { formatErrorForLog } from '../formatErrorForLog';
 import type { RelayLogger } from '../RelayOptions';
 import { RequestError } from '../RequestError';
 
@@ -20,7 +20,7 @@ export function createErrorHandler(logger: RelayLogger): ErrorRequestHandler {
     }
     const body = buildErrorResponse(error);
     if (body.code === 'unavailable') {
-      logger.error(`${request.method} request failed: ${describeError(error)}`);
+      logger.error(`${request.method} request failed: ${formatErrorForLog(error)}`);
     }
     response.status(RELAY_ERROR_STATUSES[body.code]).json(body);
   };

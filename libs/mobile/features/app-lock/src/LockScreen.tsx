@@ -4,7 +4,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import type { LockEvent } from './lockPolicy';
-import { PrivacyCover } from './PrivacyCover';
+import { LockOverlay } from './LockOverlay';
 
 interface LockScreenProps {
   shouldOpenPrompt: boolean;
@@ -48,7 +48,7 @@ export function LockScreen({ shouldOpenPrompt, onEvent }: LockScreenProps): Reac
   useAndroidBackHandler(() => BackHandler.exitApp());
 
   return (
-    <PrivacyCover
+    <LockOverlay
       footer={
         <>
           {hasFailed && (
@@ -69,6 +69,6 @@ export function LockScreen({ shouldOpenPrompt, onEvent }: LockScreenProps): Reac
           Unlock it the same way you unlock this phone. There’s no separate password to remember.
         </Text>
       </Stack>
-    </PrivacyCover>
+    </LockOverlay>
   );
 }

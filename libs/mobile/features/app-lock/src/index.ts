@@ -1,1 +1,1 @@
-export * from './AppLockGate';
+export * from './AppLockBoundary';

@@ -3,7 +3,7 @@ import { useMemo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getVisibleLayer } from './lockPolicy';
 import { LockScreen } from './LockScreen';
-import { PrivacyCover } from './PrivacyCover';
+import { LockOverlay } from './LockOverlay';
 import { trackSystemUi } from './trackSystemUi';
 import { useAppSwitcherPrivacy } from './useAppSwitcherPrivacy';
 import { useLockState } from './useLockState';
@@ -12,7 +12,7 @@ import { useLockState } from './useLockState';
  * Hides `children` while the app is locked or in the background. They mount at the first unlock and
  * then stay mounted, so a lock loses no typed text and interrupts no work.
  */
-export function AppLockGate({ children }: PropsWithChildren): React.JSX.Element {
+export function AppLockBoundary({ children }: PropsWithChildren): React.JSX.Element {
   const services = useDeviceServices();
   const tracker = useMemo(() => trackSystemUi(services), [services]);
   const [isEnabled] = useDeviceSetting('isAppLockEnabled');
@@ -31,7 +31,7 @@ export function AppLockGate({ children }: PropsWithChildren): React.JSX.Element 
       >
         {state.hasBeenUnlocked && children}
       </View>
-      {visibleLayer === 'cover' && <PrivacyCover />}
+      {visibleLayer === 'cover' && <LockOverlay />}
       {visibleLayer === 'lockScreen' && (
         <LockScreen
           shouldOpenPrompt={state.isPromptDue && state.phase === 'active'}

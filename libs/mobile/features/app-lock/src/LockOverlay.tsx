@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-interface PrivacyCoverProps {
+interface LockOverlayProps {
   /** Shown under the logo. */
   children?: ReactNode;
   footer?: ReactNode;
 }
 
 /** An opaque layer over the whole app. */
-export function PrivacyCover({ children, footer }: PrivacyCoverProps): React.JSX.Element {
+export function LockOverlay({ children, footer }: LockOverlayProps): React.JSX.Element {
   const styles = useStyles();
 
   return (

@@ -8,7 +8,7 @@ import {
 import { setPlatform } from '@covey/test/native/setPlatform';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, Keyboard, Text, type AppStateStatus } from 'react-native';
-import { AppLockGate } from './AppLockGate';
+import { AppLockBoundary } from './AppLockBoundary';
 
 const authenticateUser = jest.fn();
 const setContentHidden = jest.fn();
@@ -38,9 +38,9 @@ function renderGate(onPress?: ServiceCall) {
   return renderAsync(
     <DeviceServicesContext value={services}>
       <DeviceSettingsContext value={settings}>
-        <AppLockGate>
+        <AppLockBoundary>
           <Content onPress={onPress} />
-        </AppLockGate>
+        </AppLockBoundary>
       </DeviceSettingsContext>
     </DeviceServicesContext>,
   );

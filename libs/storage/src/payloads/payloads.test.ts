@@ -4,15 +4,19 @@ import { buildTestRecord, insertTestRecord } from '@covey/test/storage/buildTest
 import { createTestStore } from '@covey/test/storage/createTestStore';
 import fc from 'fast-check';
 import { AttachmentStore } from '../attachments';
-import { ATTACHMENT_CHUNK_BYTE_LENGTH, forEachAttachmentChunk } from './attachmentPayloads';
-import { decodeContentPayload } from './contentPayload';
 import {
+  ATTACHMENT_CHUNK_BYTE_LENGTH,
+  attachmentChunkPayloadSchema,
+  forEachAttachmentChunk,
+} from './attachmentPayloads';
+import {
+  decodePayload,
   encodePayload,
   InvalidPayloadError,
   MAX_PAYLOAD_BYTE_LENGTH,
   PayloadVersionError,
 } from './payloadEncoding';
-import { encodeRecordBatches } from './recordPayloads';
+import { encodeRecordBatches, recordsPayloadSchema } from './recordPayloads';
 import { countStoredRecords, iterateStoredRecords } from './storedRecords';
 
 const buildNote = (body) => ({ type: 'Note', record: buildTestRecord('Note', { body }) });
@@ -25,9 +29,9 @@ describe('encodeRecordBatches', () => {
 
         const payloads = [...encodeRecordBatches(records)].map(({ payload }) => payload);
 
-        expect(payloads.flatMap((payload) => decodeContentPayload(payload).records)).toEqual(
-          records,
-        );
+        expect(
+          payloads.flatMap((payload) => decodePayload(payload, recordsPayloadSchema).records),
+        ).toEqual(records);
         for (const { length } of payloads) {
           expect(length % 256).toBe(0);
           expect(length).toBeLessThanOrEqual(MAX_PAYLOAD_BYTE_LENGTH);
@@ -46,17 +50,17 @@ describe('encodeRecordBatches', () => {
   });
 });
 
-describe('decodeContentPayload', () => {
+describe('decodePayload', () => {
   it('refuses a newer version before it checks the shape', () => {
     const payload = encodePayload({ version: 2, kind: 'unknownKind' });
 
-    expect(() => decodeContentPayload(payload)).toThrow(PayloadVersionError);
+    expect(() => decodePayload(payload, recordsPayloadSchema)).toThrow(PayloadVersionError);
   });
 
   it('refuses arbitrary bytes', () => {
     fc.assert(
       fc.property(fc.uint8Array(), (bytes) => {
-        expect(() => decodeContentPayload(bytes)).toThrow(InvalidPayloadError);
+        expect(() => decodePayload(bytes, recordsPayloadSchema)).toThrow(InvalidPayloadError);
       }),
     );
   });
@@ -66,7 +70,9 @@ describe('decodeContentPayload', () => {
     { kind: 'records', records: [{ type: 'Member', record: buildTestRecord('Note') }] },
     { kind: 'attachmentChunk', name: '../covey.realm', offset: 0, bytes: '', isLast: true },
   ])('refuses the malformed payload %#', (payload) => {
-    expect(() => decodeContentPayload(encodePayload(payload))).toThrow(InvalidPayloadError);
+    expect(() => decodePayload(encodePayload(payload), recordsPayloadSchema)).toThrow(
+      InvalidPayloadError,
+    );
   });
 });
 
@@ -84,7 +90,7 @@ describe('forEachAttachmentChunk', () => {
 
     await forEachAttachmentChunk(attachments, name, async (payload) => payloads.push(payload));
 
-    const chunks = payloads.map((payload) => decodeContentPayload(payload));
+    const chunks = payloads.map((payload) => decodePayload(payload, attachmentChunkPayloadSchema));
     expect(payloads[0].length).toBeLessThanOrEqual(MAX_PAYLOAD_BYTE_LENGTH);
     expect(chunks.findIndex(({ isLast }) => isLast)).toBe(expectedCount - 1);
     expect(Buffer.concat(chunks.map(({ bytes }) => bytes)).equals(content)).toBe(true);

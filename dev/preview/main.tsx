@@ -8,10 +8,11 @@ import { createPreviewServices } from './services/createPreviewServices';
 
 const MIN_FRAMED_WINDOW_WIDTH = 700;
 
-// React Navigation hides a covered screen with `display: none`. A list there would measure every row
-// as 0 px and mount them all, so the screen keeps its layout, as it does on a phone.
-const COVERED_SCREEN_CSS =
-  '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }';
+// Both rules make the browser behave as a phone does. A covered screen keeps its layout, since a list
+// under `display: none` mounts every row. A sheet's container never scrolls to a focused field.
+const PREVIEW_CSS = `
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }
+  #root div:has([role="dialog"]) { overflow: clip !important }`;
 
 const launchUrl = new URL(location.href);
 
@@ -30,9 +31,7 @@ async function startApp(): Promise<void> {
 }
 
 document.title = 'Covey preview';
-document.head.append(
-  Object.assign(document.createElement('style'), { textContent: COVERED_SCREEN_CSS }),
-);
+document.head.append(Object.assign(document.createElement('style'), { textContent: PREVIEW_CSS }));
 removeSampleParameter();
 if (innerWidth < MIN_FRAMED_WINDOW_WIDTH) void startApp();
 else registerRootComponent(() => <PreviewFrame appUrl={launchUrl.href} />);

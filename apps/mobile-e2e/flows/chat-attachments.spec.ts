@@ -84,7 +84,7 @@ test('sends a GIF after a failed search, and makes no request once GIFs are off'
   await app.fillField('Search GIFs', 'happy');
   await expect(app.getByText('GIFs unavailable')).toBeVisible();
   await app.setControls({ isOffline: false });
-  await app.pressButton('Try again');
+  await app.pressButton('Retry');
   await app.pressButton('GIF 1');
   await app.pressButton('Send');
   await expect(app.getByRole('button', 'GIF')).toBeVisible();

@@ -17,7 +17,7 @@ test('keeps a new member with a role, a description and a photo after a restart'
   await app.fillField('Role', 'Host');
   await app.pressButton('Add role');
   await app.pressButton('Photo');
-  await app.pickFile(photo, () => app.pressButton('Choose from library'));
+  await app.pickFile(photo, () => app.pressButton('Choose a photo'));
   await expect(app.page.locator('img')).toBeVisible();
   await app.pressButton('Save');
   await expect(getMemberCard(app, 'Wren')).toContainText('Host');

@@ -101,7 +101,7 @@ test('chat attachments', async ({ app }) => {
   await expect(app.getByText('GIFs unavailable')).toBeVisible();
   await app.captureScreen('chat-gifs-unavailable');
   await app.setControls({ isOffline: false });
-  await app.pressButton('Try again');
+  await app.pressButton('Retry');
   await expect(app.getByRole('button', 'GIF 1')).toBeVisible();
   await app.captureScreen('chat-gifs');
   await app.pressButton('GIF 1');

@@ -97,6 +97,6 @@ export function WelcomeScreen(): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.sm, paddingTop: spacing.xxl },
+  content: { paddingTop: spacing.xxl },
   scopeNote: { paddingVertical: spacing.sm },
 });

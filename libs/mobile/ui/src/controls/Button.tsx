@@ -75,7 +75,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
@@ -89,5 +89,5 @@ const useStyles = createStyles(({ colors }) => ({
   destructive: { backgroundColor: colors.error },
   text: {},
   disabled: { opacity: 0.4 },
-  flexible: { flexGrow: 1, flexShrink: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
 }));

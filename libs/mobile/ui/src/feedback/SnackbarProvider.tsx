@@ -7,6 +7,7 @@ const ACTION_DURATION_MS = 8000;
 
 export interface SnackbarContent {
   message: string;
+  isError?: boolean;
   action?: { label: string; onPress: () => unknown };
 }
 

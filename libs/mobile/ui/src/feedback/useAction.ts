@@ -31,7 +31,7 @@ export function useCommand(): CommandRunner {
       write();
       return true;
     } catch (error) {
-      showSnackbar({ message: getErrorMessage(error) });
+      showSnackbar({ message: getErrorMessage(error), isError: true });
       return false;
     }
   };
@@ -62,7 +62,9 @@ export function useAction<Arguments extends unknown[]>(
     if (isRunningRef.current) return;
     markRunning(true);
     void action(...actionArguments)
-      .catch((error: unknown) => showSnackbar({ message: getErrorMessage(error, failureMessage) }))
+      .catch((error: unknown) =>
+        showSnackbar({ message: getErrorMessage(error, failureMessage), isError: true }),
+      )
       .finally(() => markRunning(false));
   };
   return [startAction, isRunning];

@@ -57,6 +57,7 @@ function RowContent({
   trailing,
   children,
   hasChevron,
+  isDisabled,
 }: ListRowProps): React.JSX.Element {
   const { tileColor, ...titleProps } = VARIANTS[variant];
 
@@ -65,7 +66,7 @@ function RowContent({
       {icon && <IconTile icon={icon} color={iconColor ?? tileColor} />}
       {leading}
       <Stack isFlexible>
-        <Text numberOfLines={numberOfLines} {...titleProps}>
+        <Text numberOfLines={numberOfLines} style={isDisabled && styles.disabled} {...titleProps}>
           {title}
         </Text>
         {Boolean(subtitle) && (
@@ -94,11 +95,7 @@ function RowContent({
 
 export function ListRow(props: ListRowProps): React.JSX.Element {
   const { leadingControl, trailingControl, onPress, isDisabled = false, role = 'button' } = props;
-  const contentStyle = [
-    styles.content,
-    leadingControl !== undefined && styles.afterControl,
-    isDisabled && styles.disabled,
-  ];
+  const contentStyle = [styles.content, leadingControl !== undefined && styles.afterControl];
 
   return (
     <Row testID={props.testID}>

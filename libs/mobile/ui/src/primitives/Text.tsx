@@ -11,7 +11,7 @@ export interface TextProps extends NativeTextProps {
   tone?: ColorRole;
   /** Overrides `tone`. For a member's color, pass `useColorTones(color).text`. */
   color?: string;
-  align?: 'center' | 'right';
+  align?: 'left' | 'center' | 'right';
 }
 
 // Large titles are already legible, and at twice their size one word no longer fits a line.
@@ -22,7 +22,7 @@ export function Text({
   weight,
   tone = 'text',
   color,
-  align,
+  align = 'left',
   style,
   ...textProps
 }: TextProps): React.JSX.Element {

@@ -28,7 +28,7 @@ function SheetMessage(): React.JSX.Element | null {
   const [contentAtOpen] = useState(content);
   const { isClosing } = useSheetState();
   if (content === null || content === contentAtOpen || isClosing) return null;
-  return <Notice message={content.message} />;
+  return <Notice kind={content.isError ? 'error' : 'info'} message={content.message} />;
 }
 
 export function SheetContent({

@@ -40,8 +40,8 @@ export function AttachButton({ isDisabled, onAttach }: AttachButtonProps): React
     showMenu({
       title: 'Add to your message',
       items: [
-        { title: 'Choose a photo', icon: ImageIcon, onPress: () => attachImage('library') },
         { title: 'Take a photo', icon: Camera, onPress: () => attachImage('camera') },
+        { title: 'Choose a photo', icon: ImageIcon, onPress: () => attachImage('library') },
         isGifSearchEnabled && { title: 'Choose a GIF', icon: ImagePlay, onPress: attachGif },
       ],
     });

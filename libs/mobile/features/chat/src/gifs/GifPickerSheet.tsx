@@ -58,7 +58,7 @@ export function GifPickerSheet({ onSelect }: { onSelect: (gif: Gif) => void }): 
           icon={CloudOff}
           title="GIFs unavailable"
           message="GIF search isn’t answering. The rest of chat works as usual."
-          action={{ label: 'Try again', variant: 'tonal', onPress: retrySearch }}
+          action={{ label: 'Retry', variant: 'tonal', onPress: retrySearch }}
         />
       )}
       {result.status === 'loaded' && result.gifs.length === 0 && (

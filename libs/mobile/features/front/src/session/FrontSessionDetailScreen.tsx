@@ -30,6 +30,7 @@ export function FrontSessionDetailScreen({
       navigationActions={
         <TextButton
           label="Edit"
+          tone="text"
           accessibilityLabel="Edit session"
           onPress={() => navigation.navigate('FrontSessionForm', { sessionId })}
         />

@@ -44,7 +44,7 @@ export function AvatarField({
       message: 'Covey keeps a smaller copy, without its location.',
       items: [
         { title: 'Take a photo', icon: Camera, onPress: () => pickPhoto('camera') },
-        { title: 'Choose from library', icon: Images, onPress: () => pickPhoto('library') },
+        { title: 'Choose a photo', icon: Images, onPress: () => pickPhoto('library') },
         avatarPath !== null && {
           title: 'Remove photo',
           icon: Trash,

@@ -57,8 +57,8 @@ export function PairDeviceScreen(): React.JSX.Element {
             Pair another device
           </Text>
           <Text variant="bodySmall" tone="textSecondary" align="center">
-            On the other device, open Sync, choose Join{'\u00a0'}existing and scan this code. On a
-            new one, choose “We already have data”.
+            On the other device, open Sync, choose Join{'\u00a0'}existing and scan this code. Keep
+            it private.
           </Text>
         </Stack>
         <PairingQrCode codeText={codeText} />

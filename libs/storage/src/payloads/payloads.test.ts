@@ -70,9 +70,9 @@ describe('decodePayload', () => {
     { kind: 'records', records: [{ type: 'Member', record: buildTestRecord('Note') }] },
     { kind: 'attachmentChunk', name: '../covey.realm', offset: 0, bytes: '', isLast: true },
   ])('refuses the malformed payload %#', (payload) => {
-    expect(() => decodePayload(encodePayload(payload), recordsPayloadSchema)).toThrow(
-      InvalidPayloadError,
-    );
+    const schema = recordsPayloadSchema.or(attachmentChunkPayloadSchema);
+
+    expect(() => decodePayload(encodePayload(payload), schema)).toThrow(InvalidPayloadError);
   });
 });
 

@@ -9,7 +9,9 @@ export function NotesTile(): React.JSX.Element {
   const [latestNote] = useLiveQuery(listRecentNotes, 1);
   const { noteCount, upcomingReminderCount } = useLiveQuery(getNoteCounts, useNow());
   const reminderText =
-    upcomingReminderCount > 0 ? ` · ${formatCount(upcomingReminderCount, 'reminder')}` : '';
+    upcomingReminderCount > 0
+      ? ` · ${formatCount(upcomingReminderCount, 'reminder').replace(' ', '\u00a0')}`
+      : '';
 
   return (
     <FeatureTile

@@ -36,7 +36,7 @@ export function SummaryStep({ source, report, onChooseFile }: SummaryStepProps):
       <ScrollContent gap="lg">
         <Illustration icon={Check} color={accentColors.emerald} />
         <Stack gap="xs">
-          <Text role="heading" variant="headline" align="center">
+          <Text role="heading" variant="title" align="center">
             Import done
           </Text>
           <Text variant="bodySmall" tone="textSecondary" align="center">

@@ -51,7 +51,7 @@ export function useSyncActions(): SyncActions {
 
   const [removeDevice] = useAction(async (deviceName: string) => {
     const isConfirmed = await requestConfirmation({
-      title: `Remove ${deviceName}?`,
+      title: `Remove “${deviceName}”?`,
       message:
         'It keeps what it already has, and gets nothing new. Covey deletes the relay data and makes new keys, so any other device has to reset sync and pair again.',
       confirmLabel: 'Remove device',

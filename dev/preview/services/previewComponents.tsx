@@ -68,6 +68,5 @@ export const previewComponents: DeviceComponents = {
   DatabaseProvider: ({ children }) => children,
   DateTimePicker,
   QrScanner,
-  // A browser scrolls to a focused field even while its sheet is still sliding in.
-  SheetTextInput: (props) => <TextInput {...props} autoFocus={false} />,
+  SheetTextInput: TextInput,
 };
